@@ -1,0 +1,117 @@
+import { type ApiError, type ApiResult, isBlockingError } from '@/domain/apiResult';
+import type { Command } from '@/domain/command';
+import type { Computer } from '@/domain/computer';
+import type { Room } from '@/domain/room';
+import type { HttpTransport } from '@/lib/device/httpTransport';
+
+import { ApiException, toApiResult } from './apiError';
+import { createHttpClient, type Endpoint } from './httpClient';
+import {
+  type Credentials,
+  requestCommand,
+  requestComputers,
+  requestRooms,
+  requestToken,
+} from './serverApi';
+
+/** The signed-in calls of one connection. After a blocking error only `signIn` reaches the server. */
+export interface Session {
+  signIn(): Promise<ApiResult<unknown>>;
+  fetchRooms(): Promise<ApiResult<Room[]>>;
+  fetchComputers(serverRoomId: string, signal: AbortSignal): Promise<ApiResult<Computer[]>>;
+  /** The value holds the ids of the computers that failed. */
+  sendCommand(serverRoomId: string, command: Command): Promise<ApiResult<ReadonlySet<string>>>;
+}
+
+interface SessionOptions {
+  transport: HttpTransport;
+  endpoint: Endpoint;
+  initialToken: string | null;
+  readCredentials(): Promise<Credentials | null>;
+  onBlockChange(error: ApiError | null): void;
+}
+
+/** Signs in once without a session, for the connection editor. The value is the token. */
+export function verifyCredentials(
+  transport: HttpTransport,
+  endpoint: Endpoint,
+  credentials: Credentials,
+): Promise<ApiResult<string>> {
+  return toApiResult(requestToken(createHttpClient(transport, endpoint), credentials));
+}
+
+export function createSession(options: SessionOptions): Session {
+  const plainHttp = createHttpClient(options.transport, options.endpoint);
+  const signedInHttp = createHttpClient(options.transport, options.endpoint);
+  let token = options.initialToken;
+  let pendingSignIn: Promise<string> | null = null;
+  let blockingError: ApiError | null = null;
+
+  function setBlockingError(error: ApiError | null): void {
+    if (error?.kind === blockingError?.kind) return;
+    blockingError = error;
+    options.onBlockChange(error);
+  }
+
+  async function runRequest<Value>(request: Promise<Value>): Promise<ApiResult<Value>> {
+    const result = await toApiResult(request);
+    if (!result.ok && isBlockingError(result.error)) setBlockingError(result.error);
+    return result;
+  }
+
+  async function requestNewToken(): Promise<string> {
+    const credentials = await options.readCredentials();
+    if (credentials === null) throw new ApiException({ kind: 'missingSecret' });
+
+    const result = await verifyCredentials(options.transport, options.endpoint, credentials);
+    if (result.ok) return result.value;
+    // A disabled account is a refusal like a wrong password: polling must not repeat it.
+    const { error } = result;
+    throw new ApiException(
+      error.kind === 'forbidden' ? { ...error, kind: 'invalidCredentials' } : error,
+    );
+  }
+
+  /** Concurrent callers share one sign-in. */
+  function renewToken(): Promise<string> {
+    token = null;
+    pendingSignIn ??= requestNewToken()
+      .then((newToken) => (token = newToken))
+      .catch((exception: ApiException) => {
+        // Set here as well, because the request that started the sign-in may have been aborted.
+        if (isBlockingError(exception.error)) setBlockingError(exception.error);
+        throw exception;
+      })
+      .finally(() => (pendingSignIn = null));
+    return pendingSignIn;
+  }
+
+  async function getAuthorization(): Promise<string> {
+    if (blockingError) throw new ApiException(blockingError);
+    return `Bearer ${token ?? (await renewToken())}`;
+  }
+
+  signedInHttp.interceptors.request.use(async (config) => {
+    config.headers.setAuthorization(await getAuthorization());
+    return config;
+  });
+
+  signedInHttp.interceptors.response.use(async (response) => {
+    if (response.status !== 401) return response;
+    const { config } = response;
+    // A refusal of an older token must not discard the one that has replaced it.
+    if (config.headers.Authorization === `Bearer ${token}`) token = null;
+    config.headers.setAuthorization(await getAuthorization());
+    // plainHttp has no interceptors, so the request is repeated at most once.
+    return plainHttp.request(config);
+  });
+
+  return {
+    signIn: () => runRequest(renewToken().then(() => setBlockingError(null))),
+    fetchRooms: () => runRequest(requestRooms(signedInHttp)),
+    fetchComputers: (serverRoomId, signal) =>
+      runRequest(requestComputers(signedInHttp, serverRoomId, signal)),
+    sendCommand: (serverRoomId, command) =>
+      runRequest(requestCommand(signedInHttp, serverRoomId, command)),
+  };
+}
