@@ -1,0 +1,109 @@
+import { getCommandOutcome } from '@/domain/actionLog';
+import { type Batch, hasChannel } from '@/domain/batch';
+import { type Command, getChannel } from '@/domain/command';
+import { trackRequest, trackResponse, type Tracking } from '@/domain/tracking';
+
+import type { Poller } from './poller';
+import type { BatchRequest, Notice, RoomDependencies, RoomStore } from './roomState';
+
+/** The one path from a tap to the server: it guards, sends, tracks, logs and refreshes. */
+export function createBatchSender(
+  store: RoomStore,
+  poller: Poller,
+  { connectionId, serverRoomId, network, sessions, log }: RoomDependencies,
+): (request: BatchRequest) => Promise<void> {
+  let lastBatchId = 0;
+
+  function findObstacle(commands: Command[]): Notice | null {
+    const { computers, sendingChannels } = store.getState();
+    if (!network.getState().isOnline) return { type: 'offline' };
+    if (commands.some(({ action }) => sendingChannels.includes(getChannel(action)))) {
+      return { type: 'busy' };
+    }
+    const hasExistingTarget = commands.some(({ targets }) =>
+      targets.some(({ serverComputerId }) => computers.has(serverComputerId)),
+    );
+    return hasExistingTarget ? null : { type: 'computersGone' };
+  }
+
+  /** A failure is shown even if a later tap has replaced the batch's notice. */
+  function showFailure(batch: Batch, getChanges: (shownBatch: Batch) => Partial<Batch>): void {
+    const { notice } = store.getState();
+    const shownBatch =
+      notice?.type === 'batch' && notice.batch.id === batch.id ? notice.batch : batch;
+    store.setState({
+      notice: { type: 'batch', batch: { ...shownBatch, ...getChanges(shownBatch) } },
+    });
+  }
+
+  async function sendCommand(
+    batch: Batch,
+    command: Command,
+    trackingBefore: Tracking,
+  ): Promise<void> {
+    const at = Date.now();
+    const channel = getChannel(command.action);
+    const session = sessions.getState().getSession(connectionId);
+    const response = await session.sendCommand(serverRoomId, command);
+
+    poller.startFollowUps();
+    const isLastResponse = !store
+      .getState()
+      .sendingChannels.some((other) => other !== channel && hasChannel(batch, other));
+    // Requested before the state changes, so that rendering does not delay the confirmation.
+    if (isLastResponse) void poller.pollNow();
+
+    store.setState(({ tracking, sendingChannels }) => ({
+      tracking: trackResponse(tracking, command, {
+        response,
+        respondedAt: Date.now(),
+        trackingBefore,
+      }),
+      sendingChannels: sendingChannels.filter((other) => other !== channel),
+    }));
+
+    const outcome = getCommandOutcome(command, response);
+    if (outcome.result !== 'ok') {
+      const error = response.ok ? undefined : response.error;
+      showFailure(batch, ({ errors }) => ({ errors: { ...errors, [channel]: error } }));
+    }
+    await log
+      .getState()
+      .addEntry({ ...outcome, connectionId, roomName: store.getState().roomName, at })
+      .catch(() => showFailure(batch, () => ({ hasLogError: true })));
+  }
+
+  return async ({ kind, commands, retriedBatch }) => {
+    if (sessions.getState().blocks[connectionId]) return;
+    const obstacle = findObstacle(commands);
+    if (obstacle) {
+      store.setState({ notice: obstacle });
+      return;
+    }
+
+    const batch = retriedBatch ?? {
+      id: ++lastBatchId,
+      kind,
+      commands,
+      errors: {},
+      hasLogError: false,
+    };
+    const { tracking, computers, sendingChannels } = store.getState();
+    const context = { batchId: batch.id, sentAt: Date.now(), computers };
+    const channels = commands.map(({ action }) => getChannel(action));
+    const errors = { ...batch.errors };
+    for (const channel of channels) delete errors[channel];
+
+    store.setState({
+      tracking: commands.reduce(
+        (result, command) => trackRequest(result, command, context),
+        tracking,
+      ),
+      sendingChannels: [...sendingChannels, ...channels],
+      notice: { type: 'batch', batch: { ...batch, errors } },
+    });
+    await Promise.all(
+      commands.map((command) => sendCommand({ ...batch, errors }, command, tracking)),
+    );
+  };
+}
