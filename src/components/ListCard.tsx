@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/theme/icons';
+import { colors, radii, type Tone } from '@/theme/theme';
+
+import { IconChip } from './IconChip';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListCardProps extends AccessibilityProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  /** Beside the title, or below it when the line is too short. */
+  badge?: ReactNode;
+  subtitle?: string;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
+  trailing?: ReactNode;
+  /** `sheet` has the lighter fill that shows on a bottom sheet. */
+  surface?: 'screen' | 'sheet';
+  onPress?(): void;
+  disabled?: boolean;
+}
+
+export function ListCard({
+  icon,
+  tone,
+  title,
+  badge,
+  subtitle,
+  children,
+  trailing,
+  surface = 'screen',
+  onPress,
+  disabled,
+  ...accessibilityProps
+}: ListCardProps): ReactElement {
+  const style = [styles.card, styles[surface]];
+  const content = (
+    <>
+      <IconChip icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {badge}
+        </View>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable style={style} onPress={() => onPress()} disabled={disabled} {...accessibilityProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style} accessible {...accessibilityProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 13,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  screen: { backgroundColor: colors.surface, borderColor: colors.border },
+  sheet: { backgroundColor: colors.control, borderColor: colors.control },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  title: { flexShrink: 1 },
+  texts: { flex: 1, gap: 1 },
+});
