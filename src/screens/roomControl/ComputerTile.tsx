@@ -1,0 +1,124 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { TileLabel } from '@/domain/tileLabels';
+import { getTrackedActions } from '@/domain/tracking';
+import { playSelectionHaptic } from '@/lib/device/haptics';
+import { colors, layout, radii } from '@/theme/theme';
+
+import { describeTile } from './describeTile';
+import { useRoomControl, useRoomState } from './roomContext';
+import type { RoomSheet } from './sheets/RoomSheets';
+
+interface ComputerTileProps extends TileLabel {
+  width: number;
+  height: number;
+  onOpenSheet(sheet: RoomSheet): void;
+}
+
+const PADDING = 9;
+const LOCK_ICON_SIZE = 16;
+
+export const ComputerTile = memo(function ComputerTile({
+  computerId,
+  label,
+  width,
+  height,
+  onOpenSheet,
+}: ComputerTileProps): ReactElement | null {
+  const { t } = useTranslation();
+  const control = useRoomControl();
+  const computer = useRoomState(({ computers }) => computers.get(computerId));
+  const actions = useRoomState(({ tracking }) => getTrackedActions(tracking, computerId));
+  const isSelected = useRoomState(({ selectedIds }) => selectedIds.has(computerId));
+  if (!computer) return null;
+
+  const tile = describeTile(t, computer, actions);
+  const iconSize = Math.min(LOCK_ICON_SIZE, (width - 2 * PADDING) / tile.icons.length - 1);
+
+  function toggleSelection(): void {
+    playSelectionHaptic();
+    control.toggleSelection(computerId);
+  }
+  const showDetails = (): void => onOpenSheet({ type: 'details', computerId });
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={tile.accessibilityLabel}
+      aria-checked={isSelected}
+      aria-busy={tile.isBusy}
+      accessibilityActions={[{ name: 'showDetails', label: t('room.tile.showDetails') }]}
+      onAccessibilityAction={showDetails}
+      onPress={toggleSelection}
+      onLongPress={showDetails}
+      style={[
+        styles.tile,
+        { width, height },
+        !computer.online && styles.offline,
+        isSelected && styles.selected,
+        tile.hasProblem && styles.problem,
+      ]}
+    >
+      <View style={styles.row}>
+        <Text
+          variant="bodyStrong"
+          color={computer.online || isSelected ? 'text' : 'secondaryText'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.text}
+        >
+          {label}
+        </Text>
+        {isSelected && <Icon name="check-circle" size={16} color="accent" />}
+        {tile.isBusy ? (
+          <Icon name="timer-sand" size={12} color="accent" />
+        ) : (
+          <View style={computer.online ? styles.onlineDot : styles.offlineDot} />
+        )}
+      </View>
+      <View style={styles.row}>
+        {computer.isTeacher && <Icon name="school-outline" size={14} color="accent" />}
+        <Text variant="small" color={tile.statusColor} numberOfLines={1} style={styles.text}>
+          {tile.status}
+        </Text>
+      </View>
+      <View style={styles.icons}>
+        {tile.icons.map(({ name, color }) => (
+          <Icon key={name} name={name} size={iconSize} color={color} />
+        ))}
+      </View>
+    </Touchable>
+  );
+});
+
+const DOT = { width: 8, height: 8, marginLeft: 1, borderRadius: 4 };
+
+const styles = StyleSheet.create({
+  tile: {
+    marginRight: layout.gap,
+    marginBottom: layout.gap,
+    paddingHorizontal: PADDING,
+    paddingVertical: 7,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  offline: {
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.background,
+  },
+  selected: { borderColor: colors.selectedBorder, backgroundColor: colors.selectedFill },
+  problem: { borderColor: colors.error },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  text: { flex: 1 },
+  onlineDot: { ...DOT, backgroundColor: colors.success },
+  offlineDot: { ...DOT, borderWidth: 1, borderColor: colors.secondaryText },
+  icons: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 1 },
+});

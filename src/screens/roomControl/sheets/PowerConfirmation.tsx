@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Confirmation } from '@/components/Confirmation';
+import { ListCard } from '@/components/ListCard';
+import type { Command } from '@/domain/command';
+import { describeNames } from '@/i18n/describeAction';
+import { POWER_ICONS } from '@/theme/icons';
+
+import { useRoomControl } from '../roomContext';
+
+interface PowerConfirmationProps {
+  roomName: string;
+  commands: Command[];
+}
+
+export function PowerConfirmation({
+  roomName,
+  commands,
+}: PowerConfirmationProps): ReactElement | null {
+  const { t } = useTranslation();
+  const control = useRoomControl();
+  const command = commands.find(({ action }) => action.type === 'power');
+  if (command?.action.type !== 'power' || command.action.power === 'wake') return null;
+
+  const { power } = command.action;
+  const names = command.targets.map(({ name }) => name);
+  return (
+    <Confirmation
+      icon={POWER_ICONS[power]}
+      title={t(`room.confirm.${power}`, { count: names.length })}
+      message={t('room.confirm.message')}
+      confirmLabel={t(`power.${power}.command`)}
+      onConfirm={control.acceptConfirmation}
+      onCancel={control.cancelConfirmation}
+    >
+      <ListCard icon="monitor-multiple" title={roomName} subtitle={describeNames(t, names)} />
+    </Confirmation>
+  );
+}
