@@ -1,6 +1,16 @@
 import { format } from 'node:util';
 
+import { fakeAppState } from './fakes/fakeAppState';
+import { fakeLocales } from './fakes/fakeLocales';
+
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('react-native-safe-area-context', () => {
+  return jest.requireActual('react-native-safe-area-context/jest/mock').default;
+});
+jest.mock('expo-localization', () => jest.requireActual('./fakes/fakeLocales'));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: jest.requireActual('./fakes/fakeAppState').fakeAppState,
+}));
 
 // Hermes has no plural rules, so translations are tested without them.
 delete Intl.PluralRules;
@@ -9,6 +19,8 @@ delete Intl.PluralRules;
 let consoleOutput = [];
 
 beforeEach(() => {
+  fakeAppState.setState('active');
+  fakeLocales.setState(fakeLocales.getInitialState(), true);
   consoleOutput = [];
   for (const method of ['debug', 'info', 'log', 'warn', 'error']) {
     jest.spyOn(console, method).mockImplementation((...values) => {
@@ -18,5 +30,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  jest.useRealTimers();
   expect(consoleOutput).toEqual([]);
 });
