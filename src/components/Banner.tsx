@@ -34,8 +34,8 @@ const DEFAULT_ICONS: Record<BannerProps['tone'], IconName> = {
   error: 'alert-circle-outline',
 };
 
-/** A single action wraps below a text that would get less width than this; several always do. */
-const MIN_TEXT_WIDTH = 160;
+/** A lone action stands beside the text, unless that leaves the text less width than this. */
+const MIN_TEXT_WIDTH = 130;
 
 /** A result or problem that leaves the screen usable. Screen readers announce it. */
 export function Banner({
@@ -49,7 +49,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const fontScale = useFontScale();
-  const textBasis = actions.length > 1 ? '100%' : MIN_TEXT_WIDTH * fontScale;
+  const textBasis = onDismiss || actions.length > 1 ? '100%' : MIN_TEXT_WIDTH * fontScale;
   useAnnouncement(message ? `${title}. ${message}` : title);
 
   return (
@@ -58,7 +58,11 @@ export function Banner({
         {isBusy ? <Spinner /> : <Icon name={icon} color={tones[tone].foreground} />}
       </View>
       <View style={styles.body}>
-        <View accessible role="alert" style={[styles.texts, { flexBasis: textBasis }]}>
+        <View
+          accessible
+          role="alert"
+          style={[styles.texts, onDismiss && styles.dismissibleTexts, { flexBasis: textBasis }]}
+        >
           <Text variant="bodyStrong">{title}</Text>
           {message ? (
             <Text variant="caption" color="bodyText">
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
   icon: { paddingTop: 10 },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 11 },
+  dismissibleTexts: { paddingRight: 28 },
   // Wrapped actions line up with the text and close the gap that their touch targets leave.
   actions: {
     flexDirection: 'row',
@@ -113,5 +118,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
     marginTop: -8,
   },
-  dismiss: { marginHorizontal: -10 },
+  dismiss: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useFontScale';
 import type { IconName } from '@/theme/icons';
 import { colors, radii, type Tone } from '@/theme/theme';
 
@@ -37,10 +38,12 @@ export function ListCard({
   disabled,
   ...accessibilityProps
 }: ListCardProps): ReactElement {
+  // Large text needs the icon's width to keep long words in one piece.
+  const isLargeText = useIsLargeText();
   const style = [styles.card, styles[surface]];
   const content = (
     <>
-      <IconChip icon={icon} tone={tone} />
+      {!isLargeText && <IconChip icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <Text variant="heading" style={styles.title}>
@@ -88,6 +91,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 2,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
   texts: { flex: 1, gap: 1 },
 });

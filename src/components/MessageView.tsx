@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { IconName } from '@/theme/icons';
 import { layout, type Tone } from '@/theme/theme';
 
@@ -22,10 +23,11 @@ interface MessageProps {
 /** An empty or error state, centred in the available space. */
 export function Message({ icon, tone, title, message, details }: MessageProps): ReactElement {
   useAnnouncement(title);
+  const iconSize = useIsShortWindow() ? 56 : 80;
   return (
     <View style={styles.message}>
       <View style={styles.icon}>
-        {typeof icon === 'string' ? <IconChip icon={icon} tone={tone} size={80} /> : icon}
+        {typeof icon === 'string' ? <IconChip icon={icon} tone={tone} size={iconSize} /> : icon}
       </View>
       <Text variant="title" role="heading" isCentered>
         {title}
@@ -61,9 +63,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingVertical: 20,
+    paddingVertical: 12,
   },
-  icon: { marginBottom: 14 },
+  icon: { marginBottom: 10 },
   text: { maxWidth: 360 },
   details: { width: '100%', maxWidth: 420, gap: layout.gap, marginTop: 10 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/theme';
 
@@ -27,9 +28,10 @@ export function SheetHeader({
 }: SheetHeaderProps): ReactElement {
   // A sheet can change its content while it stays open, which a screen reader would not notice.
   useAnnouncement(title);
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.header}>
-      {icon && (
+      {icon && !isShortWindow && (
         <View style={styles.icon}>
           <IconChip icon={icon} tone={tone} />
         </View>

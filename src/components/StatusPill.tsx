@@ -11,14 +11,20 @@ interface StatusPillProps {
   label: string;
   tone: Tone;
   icon?: IconName;
+  accessibilityLabel?: string;
 }
 
-export function StatusPill({ label, tone, icon }: StatusPillProps): ReactElement {
+export function StatusPill({
+  label,
+  tone,
+  icon,
+  accessibilityLabel,
+}: StatusPillProps): ReactElement {
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="smallStrong" color={foreground}>
+      <Text variant="smallStrong" color={foreground} aria-label={accessibilityLabel}>
         {label}
       </Text>
     </View>

@@ -6,3 +6,7 @@ import { layout } from '@/theme/theme';
 export function useFontScale(): number {
   return Math.min(Math.max(useWindowDimensions().fontScale, 1), layout.maxFontScale);
 }
+
+export function useIsLargeText(): boolean {
+  return useFontScale() > 1.3;
+}

@@ -61,7 +61,7 @@ export const layout = {
   touchTarget: Platform.OS === 'android' ? 48 : 44,
   maxContentWidth: 640,
   maxGridWidth: 1100,
-  disabledOpacity: 0.4,
+  disabledOpacity: 0.5,
   maxFontScale: 2,
 } as const;
 

@@ -16,6 +16,8 @@ const RESULT_TONES: Record<ActionResult, Tone> = {
   failed: 'error',
 };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface LogEntryCardProps {
   entry: ActionLogEntry;
   time: string;
@@ -37,7 +39,7 @@ export const LogEntryCard = memo(function LogEntryCard({
         icon={getActionIcon(action)}
         title={describeAction(t, action, result === 'failed' ? 'command' : 'done')}
         badge={<StatusPill tone={RESULT_TONES[result]} label={t(`log.results.${result}`)} />}
-        subtitle={`${time} · ${entry.roomName} · ${scope}`}
+        subtitle={`${time} · ${entry.roomName} · ${scope.replaceAll(' ', NO_BREAK_SPACE)}`}
       >
         {describeWakeExclusions(t, entry).map((text) => (
           <Text key={text} variant="caption" color="secondaryText">

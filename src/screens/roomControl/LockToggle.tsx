@@ -101,10 +101,11 @@ export const LockToggle = memo(function LockToggle({
         variant={unscaledWidth < NARROW_WIDTH ? 'smallStrong' : 'captionStrong'}
         color={stateColors.name}
         isCentered
+        style={styles.text}
       >
         {name}
       </Text>
-      <Text variant="small" color={stateColors.state} isCentered>
+      <Text variant="small" color={stateColors.state} isCentered style={styles.text}>
         {isCountBesideIcon ? stateWord : stateText}
       </Text>
     </Touchable>
@@ -126,5 +127,6 @@ const styles = StyleSheet.create({
   off: { backgroundColor: colors.control, borderColor: colors.control },
   unknown: { borderStyle: 'dashed', borderColor: colors.inputBorder },
   pending: { borderColor: colors.selectedBorder },
+  text: { letterSpacing: -0.2 },
   iconRow: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

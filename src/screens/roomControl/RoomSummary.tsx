@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { StatusPill } from '@/components/StatusPill';
 import { useIsOnline } from '@/hooks/useAppContext';
+import { useFontScale, useIsLargeText } from '@/hooks/useFontScale';
 import { playSelectionHaptic } from '@/lib/device/haptics';
 import { layout } from '@/theme/theme';
 
 import { useRoomControl, useRoomState } from './roomContext';
 
-/** One line whatever it shows, so the grid below never moves. */
+/** In a narrower window an icon replaces the words of the second pill. */
+const MIN_WIDTH_FOR_WORDS = 360;
+
+/** Its height does not depend on what it shows, so the grid below never moves. */
 export function RoomSummary(): ReactElement {
   const { t } = useTranslation();
   const control = useRoomControl();
+  const isLargeText = useIsLargeText();
   const isLoaded = useRoomState(({ fetchedAt }) => fetchedAt !== null);
   const hasSelection = useRoomState(({ selectedIds }) => selectedIds.size > 0);
 
@@ -24,14 +29,10 @@ export function RoomSummary(): ReactElement {
   }
 
   return (
-    <View style={styles.row}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.pills}
-      >
+    <View style={[styles.summary, !isLargeText && styles.row]}>
+      <View style={styles.pills}>
         <SummaryPills />
-      </ScrollView>
+      </View>
       <Button
         variant="link"
         label={t(hasSelection ? 'room.selectNone' : 'room.selectAll')}
@@ -50,11 +51,13 @@ function SummaryPills(): ReactElement {
   );
   const hasPollError = useRoomState(({ pollError }) => pollError !== null);
   const isOnline = useIsOnline();
+  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_WIDTH_FOR_WORDS;
   if (isUpdating && isOnline) return <StatusPill tone="neutral" label={t('room.updating')} />;
 
   const isCurrent = isOnline && !hasPollError;
   const onlineComputers = computers.filter(({ online }) => online);
   const loggedInCount = onlineComputers.filter(({ loggedInUser }) => loggedInUser).length;
+  const loggedInText = t('room.loggedInCount', { count: loggedInCount });
   return (
     <>
       <StatusPill
@@ -63,18 +66,16 @@ function SummaryPills(): ReactElement {
       />
       <StatusPill
         tone={isCurrent ? 'primary' : 'neutral'}
-        label={t('room.loggedInCount', { count: loggedInCount })}
+        icon={isNarrow ? 'account' : undefined}
+        label={isNarrow ? String(loggedInCount) : loggedInText}
+        accessibilityLabel={loggedInText}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: layout.screenMargin,
-    paddingRight: 10,
-  },
-  pills: { gap: 6 },
+  summary: { alignItems: 'flex-start', paddingHorizontal: layout.screenMargin - 6 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  pills: { flexDirection: 'row', gap: 6, paddingLeft: 6 },
 });

@@ -73,7 +73,7 @@ export function RoomBrowser({
   const header = (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <Text variant="display" role="heading">
+        <Text variant="display" role="heading" style={styles.title}>
           {t('rooms.title')}
         </Text>
         {hasRooms && (
@@ -144,13 +144,14 @@ const styles = StyleSheet.create({
   longList: { paddingBottom: 160 },
   header: { paddingTop: 12 },
   titleRow: {
-    minHeight: layout.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginBottom: 10,
   },
+  // As tall as the button beside it, so that the title stays put when the rooms arrive.
+  title: { paddingVertical: 6 },
   scanButton: {
     alignSelf: 'center',
     marginBottom: 4,

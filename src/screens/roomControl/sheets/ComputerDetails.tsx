@@ -114,9 +114,7 @@ function DetailRow({ icon, name, value, color }: DetailRowProps): ReactElement {
   return (
     <View style={styles.row} accessible aria-label={`${name}: ${value}`}>
       <Icon name={icon} size={20} color={color ?? 'secondaryText'} />
-      <Text color="bodyText" style={styles.name}>
-        {name}
-      </Text>
+      <Text color="bodyText">{name}</Text>
       <Text variant="bodyStrong" color={color} style={styles.value}>
         {value}
       </Text>
@@ -138,6 +136,5 @@ const styles = StyleSheet.create({
     columnGap: 10,
     paddingVertical: 7,
   },
-  name: { flexGrow: 1 },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
 });

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Confirmation } from '@/components/Confirmation';
-import { ListCard } from '@/components/ListCard';
+import { Text } from '@/components/Text';
 import type { Command } from '@/domain/command';
 import { describeNames } from '@/i18n/describeAction';
 import { POWER_ICONS } from '@/theme/icons';
+import { colors, radii } from '@/theme/theme';
 
 import { useRoomControl } from '../roomContext';
 
@@ -34,7 +36,22 @@ export function PowerConfirmation({
       onConfirm={control.acceptConfirmation}
       onCancel={control.cancelConfirmation}
     >
-      <ListCard icon="monitor-multiple" title={roomName} subtitle={describeNames(t, names)} />
+      <View style={styles.targets} accessible>
+        <Text variant="heading">{roomName}</Text>
+        <Text variant="caption" color="bodyText">
+          {describeNames(t, names)}
+        </Text>
+      </View>
     </Confirmation>
   );
 }
+
+const styles = StyleSheet.create({
+  targets: {
+    gap: 2,
+    marginBottom: 4,
+    padding: 14,
+    borderRadius: radii.card,
+    backgroundColor: colors.control,
+  },
+});
