@@ -7,6 +7,8 @@ import { deviceServices } from '@/lib/device/deviceServices';
 import type { Services } from '@/lib/device/services';
 
 import { HTTP_PORT } from './fakeServer/ports';
+import { browserExports } from './standIns/browserExports';
+import { browserScanner } from './standIns/browserScanner';
 import { browserSecretStore } from './standIns/browserSecretStore';
 import { createPreviewTransport } from './standIns/previewTransport';
 
@@ -15,6 +17,8 @@ function createBrowserServices(): Services {
     ...deviceServices,
     transport: createPreviewTransport(`http://${location.hostname}:${HTTP_PORT}`),
     secretStore: browserSecretStore,
+    scanner: browserScanner,
+    ...browserExports,
   };
 }
 

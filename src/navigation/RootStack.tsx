@@ -7,8 +7,11 @@ import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { ActivityLogScreen } from '@/screens/activityLog/ActivityLogScreen';
 import { ConnectionEditorScreen } from '@/screens/connectionEditor/ConnectionEditorScreen';
 import { ConnectionsScreen } from '@/screens/connections/ConnectionsScreen';
+import { DoorSignsScreen } from '@/screens/doorSigns/DoorSignsScreen';
+import { RoomCodeScreen } from '@/screens/roomCode/RoomCodeScreen';
 import { RoomControlScreen } from '@/screens/roomControl/RoomControlScreen';
 import { RoomPickerScreen } from '@/screens/roomPicker/RoomPickerScreen';
+import { ScannerScreen } from '@/screens/scanner/ScannerScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { navigationTheme } from '@/theme/theme';
 
@@ -33,6 +36,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="ConnectionEditor" component={ConnectionEditorScreen} />
         <Stack.Screen name="RoomPicker" component={RoomPickerScreen} />
         <Stack.Screen name="RoomControl" component={RoomControlScreen} />
+        <Stack.Screen name="Scanner" component={ScannerScreen} />
+        <Stack.Screen name="RoomCode" component={RoomCodeScreen} />
+        <Stack.Screen name="DoorSigns" component={DoorSignsScreen} />
         <Stack.Screen name="ActivityLog" component={ActivityLogScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

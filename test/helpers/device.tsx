@@ -11,7 +11,9 @@ import { migrateDatabase } from '@/lib/database/migrations';
 import type { HttpTransport } from '@/lib/device/httpTransport';
 
 import { TEACHER_ACCOUNT } from '../../dev/fakeServer/accounts';
+import { createFakeExports } from '../fakes/fakeExports';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
+import { FakeScanner } from '../fakes/FakeScanner';
 import { FakeSecretStore } from '../fakes/FakeSecretStore';
 import { SqlJsConnection } from '../fakes/SqlJsConnection';
 import { flushUpdates } from './time';
@@ -29,6 +31,8 @@ export async function createDevice<Transport extends HttpTransport>(transport: T
     openDatabase: async () => sql,
     secretStore: new FakeSecretStore(),
     networkMonitor: new FakeNetworkMonitor(),
+    scanner: new FakeScanner(),
+    ...createFakeExports(),
   };
 }
 

@@ -4,6 +4,7 @@ import * as common from './common';
 import * as connections from './connections';
 import * as errors from './errors';
 import * as log from './log';
+import * as qr from './qr';
 import * as room from './room';
 import * as rooms from './rooms';
 import * as settings from './settings';
@@ -14,6 +15,7 @@ export const de: typeof en = {
   ...connections,
   ...errors,
   ...log,
+  ...qr,
   ...room,
   ...rooms,
   ...settings,

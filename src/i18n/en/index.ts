@@ -3,6 +3,7 @@ import * as common from './common';
 import * as connections from './connections';
 import * as errors from './errors';
 import * as log from './log';
+import * as qr from './qr';
 import * as room from './room';
 import * as rooms from './rooms';
 import * as settings from './settings';
@@ -13,6 +14,7 @@ export const en = {
   ...connections,
   ...errors,
   ...log,
+  ...qr,
   ...room,
   ...rooms,
   ...settings,

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ExportLayout } from '@/components/ExportLayout';
+import { ExportProblemBanner } from '@/components/ExportProblemBanner';
+import { Text } from '@/components/Text';
+import type { DoorSign } from '@/domain/doorSign';
+import { createFileName } from '@/domain/fileName';
+import { useServices } from '@/hooks/useAppContext';
+import { useDoorSignsPdf } from '@/hooks/useDoorSignsPdf';
+import { useExport } from '@/hooks/useExport';
+import { useFontScale } from '@/hooks/useFontScale';
+
+import { RoomCodeCard } from './RoomCodeCard';
+import { usePngRenderer } from './usePngRenderer';
+
+/** Share and Print stack where each would get less width than this. */
+const MIN_BUTTON_WIDTH = 120;
+
+export function RoomCodeExport({ sign }: { sign: DoorSign }): ReactElement {
+  const { t } = useTranslation();
+  const { fileCache, mailComposer, shareSheet, printer } = useServices();
+  const { runningKind, problem, runExport, dismissProblem } = useExport();
+  const { sourceView, renderPng } = usePngRenderer(sign.payloadText);
+  const { createPdf } = useDoorSignsPdf([sign], t('roomCode.signTitle', { name: sign.name }));
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
+
+  async function createPng(): Promise<string> {
+    return fileCache.writePng(createFileName(`QR ${sign.name}`, 'png'), await renderPng());
+  }
+
+  const mailCode = (): Promise<void> =>
+    runExport('mail', async (signal) => {
+      if (!(await mailComposer.isAvailable())) return 'noMailAccount';
+      const attachmentUri = await createPng();
+      // A subject is a single line.
+      const subject = sign.name.replace(/[\r\n]+/g, ' ');
+      const body = t('roomCode.mailBody', { name: sign.name });
+      if (!signal.aborted) await mailComposer.composeMail({ subject, body, attachmentUri });
+    });
+
+  const shareCode = (): Promise<void> =>
+    runExport('share', async (signal) => {
+      const uri = await createPng();
+      if (!signal.aborted) await shareSheet.shareFile(uri, 'image/png');
+    });
+
+  const printSign = (): Promise<void> =>
+    runExport('print', async (signal) => printer.printPdf(await createPdf(signal)));
+
+  const preview = (
+    <>
+      <RoomCodeCard sign={sign} />
+      <Text variant="caption" color="secondaryText" isCentered style={styles.hint}>
+        {t('roomCode.hint')}
+      </Text>
+    </>
+  );
+
+  return (
+    <>
+      {sourceView}
+      <ExportLayout preview={preview}>
+        {problem && (
+          <ExportProblemBanner problem={problem} onShare={shareCode} onDismiss={dismissProblem} />
+        )}
+        <Button
+          icon="email-outline"
+          label={t('exporting.mail')}
+          isBusy={runningKind === 'mail'}
+          onPress={mailCode}
+        />
+        <View style={styles.buttonRow}>
+          <Button
+            variant="secondary"
+            icon="share-variant-outline"
+            label={t('exporting.share')}
+            isBusy={runningKind === 'share'}
+            style={buttonStyle}
+            onPress={shareCode}
+          />
+          <Button
+            variant="secondary"
+            icon="printer-outline"
+            label={t('exporting.print')}
+            isBusy={runningKind === 'print'}
+            style={buttonStyle}
+            onPress={printSign}
+          />
+        </View>
+      </ExportLayout>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { maxWidth: 320 },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+});
