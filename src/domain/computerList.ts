@@ -1,7 +1,7 @@
 import { type Computer, LOCK_KINDS } from './computer';
 import { sortComputers } from './naturalOrder';
 import type { ComputerMap } from './scope';
-import { createTileLabels, type TileLabel } from './tileLabels';
+import { createTileLabels, numberDuplicates, type TileLabel } from './tileLabels';
 
 export interface ComputerList {
   computers: ComputerMap;
@@ -16,7 +16,7 @@ export function mergeComputerList(
   { computers, tiles }: ComputerList,
   polledComputers: readonly Computer[],
 ): ComputerList {
-  const changedComputers = polledComputers.filter(
+  const changedComputers = numberEqualNames(polledComputers).filter(
     (computer) => !hasEqualState(computers.get(computer.serverComputerId), computer),
   );
   const hasEqualLayout =
@@ -28,12 +28,23 @@ export function mergeComputerList(
   if (!hasEqualLayout) {
     const sortedComputers = sortComputers(polledComputers);
     return {
-      computers: new Map(sortedComputers.map(toMapEntry)),
+      computers: new Map(numberEqualNames(sortedComputers).map(toMapEntry)),
       tiles: createTileLabels(sortedComputers),
     };
   }
   if (changedComputers.length === 0) return { computers, tiles };
   return { computers: new Map([...computers, ...changedComputers.map(toMapEntry)]), tiles };
+}
+
+/** Confirmations, notices and screen readers identify a computer by its name alone. */
+function numberEqualNames(computers: readonly Computer[]): readonly Computer[] {
+  if (new Set(computers.map(({ name }) => name)).size === computers.length) return computers;
+  const sortedComputers = sortComputers(computers);
+  const names = numberDuplicates(sortedComputers.map(({ name }) => name));
+  return sortedComputers.map((computer, index) => ({
+    ...computer,
+    name: names[index] ?? computer.name,
+  }));
 }
 
 function toMapEntry(computer: Computer): [string, Computer] {

@@ -10,23 +10,48 @@ const MAX_LABEL_LENGTH = 7;
 /** Splits a name into words, each with the separator before it. */
 const WORD = /[\s._-]*[^\s._-]+/g;
 
+/** The words to remove from each end of a name, outermost first. */
+interface Affixes {
+  prefix: string[];
+  suffix: string[];
+}
+
 /** Shortens long names by the words that all pupil computers share, and numbers equal names. */
 export function createTileLabels(computers: readonly Computer[]): TileLabel[] {
   const pupilNames = computers.filter(({ isTeacher }) => !isTeacher).map(({ name }) => name);
-  const wordLists = [...new Set(pupilNames)].map(splitWords);
-  const prefix = findCommonWords(wordLists);
-  const suffix = findCommonWords(wordLists.map((words) => [...words].reverse()));
+  const affixes = findRemovableAffixes([...new Set(pupilNames)]);
+  const labels = numberDuplicates(computers.map(({ name }) => shortenName(name, affixes)));
+  return computers.map(({ serverComputerId, name }, index) => ({
+    computerId: serverComputerId,
+    label: labels[index] ?? name,
+  }));
+}
 
-  const occurrenceCounts = new Map<string, number>();
-  return computers.map(({ serverComputerId, name }) => {
-    const label = shortenName(name, prefix, suffix);
-    const occurrenceCount = (occurrenceCounts.get(label) ?? 0) + 1;
-    occurrenceCounts.set(label, occurrenceCount);
-    return {
-      computerId: serverComputerId,
-      label: occurrenceCount > 1 ? `${label} (${occurrenceCount})` : label,
-    };
+/** Appends " (2)", " (3)", … to the repetitions of a text, skipping numbers that are in use. */
+export function numberDuplicates(texts: readonly string[]): string[] {
+  const originalTexts = new Set(texts);
+  const lastNumbers = new Map<string, number>();
+  return texts.map((text) => {
+    let number = (lastNumbers.get(text) ?? 0) + 1;
+    while (number > 1 && originalTexts.has(`${text} (${number})`)) number++;
+    lastNumbers.set(text, number);
+    return number > 1 ? `${text} (${number})` : text;
   });
+}
+
+/** As few words as the longest name needs. All names lose the same ones, so the labels match. */
+function findRemovableAffixes(names: string[]): Affixes {
+  const wordLists = names.map(splitWords);
+  const affixes: Affixes = { prefix: [], suffix: [] };
+  const isTooLong = (name: string): boolean => shortenName(name, affixes).length > MAX_LABEL_LENGTH;
+
+  for (const word of findCommonWords(wordLists.map((words) => [...words].reverse()))) {
+    if (names.some(isTooLong)) affixes.suffix.push(word);
+  }
+  for (const word of findCommonWords(wordLists)) {
+    if (names.some(isTooLong)) affixes.prefix.push(word);
+  }
+  return affixes;
 }
 
 function splitWords(name: string): string[] {
@@ -40,20 +65,16 @@ function findCommonWords([firstWords = [], ...otherLists]: string[][]): string[]
   return firstWords.slice(0, Math.max(wordCount, 0));
 }
 
-/** `suffix` is in reverse order. */
-function shortenName(name: string, prefix: string[], suffix: string[]): string {
+function shortenName(name: string, { prefix, suffix }: Affixes): string {
   const words = splitWords(name);
-  const joinWords = (): string => words.join('').replace(/^[\s._-]+/, '');
-  const isTooLong = (): boolean => words.length > 1 && joinWords().length > MAX_LABEL_LENGTH;
   const wordCount = words.length;
-
   for (const word of suffix) {
-    if (!isTooLong() || words.at(-1) !== word) break;
+    if (words.length === 1 || words.at(-1) !== word) break;
     words.pop();
   }
   for (const word of prefix) {
-    if (!isTooLong() || words[0] !== word) break;
+    if (words.length === 1 || words[0] !== word) break;
     words.shift();
   }
-  return words.length === wordCount ? name : joinWords();
+  return words.length === wordCount ? name : words.join('').replace(/^[\s._-]+/, '');
 }
