@@ -1,5 +1,6 @@
 import type { ApiError } from './apiResult';
 import {
+  type Action,
   type Channel,
   type Command,
   createPowerCommand,
@@ -7,10 +8,10 @@ import {
   hasTargets,
   narrowCommand,
 } from './command';
-import type { Computer } from './computer';
+import type { Computer, LockKind } from './computer';
 import type { PresetKind } from './presets';
 import type { ComputerMap } from './scope';
-import { isFailed, isPending } from './trackedAction';
+import { hasOppositeLockState, isFailed, isPending } from './trackedAction';
 import { findTrackedAction, type Tracking } from './tracking';
 
 export type BatchKind = 'single' | PresetKind | 'undo' | 'relock' | 'endLesson';
@@ -26,20 +27,30 @@ export interface Batch {
 }
 
 export interface BatchReport {
-  status: 'pending' | 'done' | 'failed';
+  /** `noEffect`: nothing failed, but no computer has the new state either. */
+  status: 'pending' | 'done' | 'noEffect' | 'failed';
   targetCount: number;
   doneCount: number;
   /** Targets that are off, so that a screen, input or USB lock has no effect on them. */
   offlineCount: number;
+  /** The locks that have no effect on those targets. */
+  offlineLocks: LockKind[];
   failedComputers: Computer[];
   retryCommands: Command[];
   error: ApiError | null;
 }
 
-type TargetOutcome = 'done' | 'offline' | 'pending' | 'failed';
+/** `reverted`: the computer has the opposite lock state again, after a restart or another command. */
+type TargetOutcome = 'done' | 'reverted' | 'offline' | 'pending' | 'failed';
 
 /** A computer's outcome in a batch is the most severe one of its commands. */
-const SEVERITY: Record<TargetOutcome, number> = { done: 0, offline: 1, pending: 2, failed: 3 };
+const SEVERITY: Record<TargetOutcome, number> = {
+  done: 0,
+  reverted: 1,
+  offline: 2,
+  pending: 3,
+  failed: 4,
+};
 
 export function hasChannel(batch: Batch, channel: Channel): boolean {
   return batch.commands.some(({ action }) => getChannel(action) === channel);
@@ -53,22 +64,23 @@ export function getBatchReport(
 ): BatchReport {
   const outcomes = new Map<string, TargetOutcome>();
   const retryCommands: Command[] = [];
+  const offlineLocks = new Set<LockKind>();
   let error: ApiError | null = null;
-  let hasPendingTarget = false;
 
   for (const command of batch.commands) {
+    const { action } = command;
     const failedTargets: Computer[] = [];
     for (const { serverComputerId: id } of command.targets) {
       const computer = computers.get(id);
       if (computer === undefined) continue;
-      const outcome = getTargetOutcome(batch, command, computer, tracking);
+      const outcome = getTargetOutcome(batch, action, computer, tracking);
       if (SEVERITY[outcome] >= SEVERITY[outcomes.get(id) ?? 'done']) outcomes.set(id, outcome);
       if (outcome === 'failed') failedTargets.push(computer);
-      hasPendingTarget ||= outcome === 'pending';
+      if (outcome === 'offline' && action.type === 'lock') offlineLocks.add(action.lock);
     }
     if (failedTargets.length > 0) {
       retryCommands.push(createRetryCommand(command, failedTargets));
-      error ??= batch.errors[getChannel(command.action)] ?? null;
+      error ??= batch.errors[getChannel(action)] ?? null;
     }
   }
 
@@ -76,16 +88,22 @@ export function getBatchReport(
     [...computers.values()].filter(
       ({ serverComputerId }) => outcomes.get(serverComputerId) === outcome,
     );
-  const unfailedStatus = hasPendingTarget ? 'pending' : 'done';
   return {
-    status: retryCommands.length > 0 ? 'failed' : unfailedStatus,
+    status: getReportStatus(new Set(outcomes.values())),
     targetCount: outcomes.size,
     doneCount: filterComputers('done').length,
     offlineCount: filterComputers('offline').length,
+    offlineLocks: [...offlineLocks],
     failedComputers: filterComputers('failed'),
     retryCommands: retryCommands.filter(hasTargets),
     error,
   };
+}
+
+function getReportStatus(outcomes: ReadonlySet<TargetOutcome>): BatchReport['status'] {
+  if (outcomes.has('failed')) return 'failed';
+  if (outcomes.has('pending')) return 'pending';
+  return outcomes.has('done') ? 'done' : 'noEffect';
 }
 
 /** The target rules of a power action apply again, since a computer may be on or off by now. */
@@ -98,18 +116,25 @@ function createRetryCommand(command: Command, failedTargets: Computer[]): Comman
 
 function getTargetOutcome(
   batch: Batch,
-  { action }: Command,
+  action: Action,
   computer: Computer,
   tracking: Tracking,
 ): TargetOutcome {
   const channel = getChannel(action);
   const tracked = findTrackedAction(tracking, computer.serverComputerId, channel);
   if (tracked === undefined || tracked.batchId < batch.id) {
-    return batch.errors[channel] ? 'failed' : 'done';
+    if (batch.errors[channel]) return 'failed';
+  } else if (tracked.batchId === batch.id) {
+    if (isFailed(tracked)) return 'failed';
+    if (isPending(tracked)) return 'pending';
+    // The next class would find this lock, whoever has set it.
+    if (batch.kind === 'endLesson' && hasOppositeLockState(action, computer)) return 'failed';
   }
-  if (tracked.batchId > batch.id) return 'done';
-  if (isFailed(tracked)) return 'failed';
-  if (isPending(tracked)) return 'pending';
+  return getSettledOutcome(action, computer);
+}
+
+function getSettledOutcome(action: Action, computer: Computer): TargetOutcome {
+  if (hasOppositeLockState(action, computer)) return 'reverted';
   const isIneffective =
     action.type === 'lock' &&
     action.enabled &&

@@ -23,6 +23,8 @@ export interface TrackedAction {
   previousComputer: Computer;
   /** The lock's state before the action, for Undo; `unknown` for a power action. */
   previousLockState: LockState;
+  /** Locks only: this phone had set the same state before, which Undo keeps expecting. */
+  isRepetition: boolean;
   /** Restart only: the computer has been off since. */
   hasGoneOffline: boolean;
   /** Locks only: a poll has shown the opposite state after the confirmation. */
@@ -61,17 +63,20 @@ export function reconcileTrackedAction(
   const isAccepted = tracked.status === 'accepted';
   if (isPowerAction(tracked.action, 'restart') && !tracked.hasGoneOffline) {
     if (!computer.online) return { ...tracked, hasGoneOffline: true };
-    if (isAccepted && poll.followsGap) return { ...tracked, status: 'confirmed' };
+    // A restart can begin and end between two polls, and then only the ended user session shows.
+    const isUnobserved =
+      poll.followsGap || (isOverdue(tracked, poll) && hasUserChanged(tracked, computer));
+    if (isAccepted && isUnobserved) return { ...tracked, status: 'confirmed' };
   }
   return isAccepted && isOverdue(tracked, poll) ? { ...tracked, status: 'unconfirmed' } : tracked;
 }
 
-function hasOppositeLockState(action: Action, computer: Computer): boolean {
+export function hasOppositeLockState(action: Action, computer: Computer): boolean {
   return action.type === 'lock' && computer.locks[action.lock] === toLockState(!action.enabled);
 }
 
 function isStateReached(tracked: TrackedAction, computer: Computer): boolean {
-  const { action, previousComputer } = tracked;
+  const { action } = tracked;
   if (action.type === 'lock') return computer.locks[action.lock] === toLockState(action.enabled);
   switch (action.power) {
     case 'wake':
@@ -81,10 +86,12 @@ function isStateReached(tracked: TrackedAction, computer: Computer): boolean {
     case 'restart':
       return tracked.hasGoneOffline && computer.online;
     case 'logoff':
-      return (
-        computer.loggedInUser === null || computer.loggedInUser !== previousComputer.loggedInUser
-      );
+      return computer.loggedInUser === null || hasUserChanged(tracked, computer);
   }
+}
+
+function hasUserChanged({ previousComputer }: TrackedAction, computer: Computer): boolean {
+  return computer.loggedInUser !== previousComputer.loggedInUser;
 }
 
 /**

@@ -64,6 +64,7 @@ export function trackRequest(
       respondedAt: null,
       previousComputer: computer,
       previousLockState: getEffectiveLockState(action, computer, replaced),
+      isRepetition: repeatsLock(action, replaced),
       hasGoneOffline: false,
       isOverridden: false,
     };
@@ -129,6 +130,11 @@ function getResponseStatus(
 ): TrackedStatus | null {
   if (response.ok) return response.value.has(computerId) ? 'rejected' : 'accepted';
   return isOutcomeUnknown(response.error) ? 'unconfirmed' : null;
+}
+
+function repeatsLock(action: Action, replaced: TrackedAction | undefined): boolean {
+  if (action.type !== 'lock' || replaced?.action.type !== 'lock') return false;
+  return replaced.action.enabled === action.enabled && !isFailed(replaced);
 }
 
 /** An accepted command counts even before a poll shows it. */

@@ -1,6 +1,9 @@
 import type { Batch } from './batch';
 import { type Command, hasTargets, narrowCommand } from './command';
+import type { Computer } from './computer';
 import { toLockState } from './lockState';
+import type { ComputerMap } from './scope';
+import { isPending, type TrackedAction } from './trackedAction';
 import { findTrackedAction, type Tracking } from './tracking';
 
 /**
@@ -28,4 +31,29 @@ export function createUndoCommands(batch: Batch, tracking: Tracking): Command[] 
       );
     })
     .filter(hasTargets);
+}
+
+/**
+ * Stops tracking the locks of `batch` that are not on. Otherwise a
+ * computer that was off would be flagged for a lock that the user has taken back.
+ */
+export function removeUndoneLocks(
+  batch: Batch,
+  tracking: Tracking,
+  computers: ComputerMap,
+): Tracking {
+  const nextTracking = new Map(tracking);
+  for (const [id, actions] of tracking) {
+    const keptActions = actions.filter(
+      (tracked) => tracked.batchId !== batch.id || !isUnappliedLock(tracked, computers.get(id)),
+    );
+    if (keptActions.length < actions.length) nextTracking.set(id, keptActions);
+  }
+  return nextTracking;
+}
+
+function isUnappliedLock(tracked: TrackedAction, computer: Computer | undefined): boolean {
+  const { action, isRepetition } = tracked;
+  if (action.type !== 'lock' || !action.enabled || isRepetition || isPending(tracked)) return false;
+  return computer?.locks[action.lock] !== 'on';
 }

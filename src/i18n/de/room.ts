@@ -56,10 +56,12 @@ export const room: typeof en.room = {
     notRun: '„{{action}}“ wurde nicht ausgeführt.',
     offNotLocked_one: '{{count}} ist aus und nicht gesperrt',
     offNotLocked_other: '{{count}} sind aus und nicht gesperrt',
+    offPartlyLocked_one: '{{count}} ist aus, ohne Sperre für {{locks}}',
+    offPartlyLocked_other: '{{count}} sind aus, ohne Sperre für {{locks}}',
     logFailure: 'Nicht im Verlauf gespeichert',
     checking: 'Aktueller Stand wird geprüft …',
     nothingSent: 'Es wurde nichts gesendet',
-    noneOn: 'Kein Computer ist an',
+    noneOn: 'Keiner dieser Computer ist an',
     onlyTeacher:
       'Befehle für den Raum lassen den Lehrercomputer aus. Tippen Sie ihn an, um ihn auszuwählen.',
     computersGone: 'Die gewählten Computer sind nicht mehr in diesem Raum.',

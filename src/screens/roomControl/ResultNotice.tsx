@@ -23,7 +23,7 @@ export function ResultNotice(): ReactElement | null {
       selectedIds.size > 0 && ![...selectedIds].some((id) => computers.has(id)),
   );
 
-  if (isSelectionGone && notice === null) {
+  if (isSelectionGone && (notice === null || notice.type === 'batch')) {
     return (
       <Banner
         tone="primary"
@@ -66,7 +66,12 @@ export function ResultNotice(): ReactElement | null {
   );
 }
 
-const STATUS_TONES = { pending: 'primary', done: 'success', failed: 'error' } as const;
+const STATUS_TONES = {
+  pending: 'primary',
+  done: 'success',
+  noEffect: 'primary',
+  failed: 'error',
+} as const;
 
 function BatchNotice({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation();
@@ -79,14 +84,14 @@ function BatchNotice({ batch }: { batch: Batch }): ReactElement {
   );
   const canUndo = useMemo(() => createUndoCommands(batch, tracking).length > 0, [batch, tracking]);
   const { status } = report;
-  const isTemporary = status === 'done' && !batch.hasLogError;
+  const isTemporary = (status === 'done' || status === 'noEffect') && !batch.hasLogError;
   useResultHaptic(status);
 
   useEffect(() => {
     if (!isTemporary) return;
-    const timer = setTimeout(control.dismissNotice, SUCCESS_NOTICE_DURATION_MS);
+    const timer = setTimeout(() => control.expireNotice(batch), SUCCESS_NOTICE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [control, isTemporary]);
+  }, [batch, control, isTemporary]);
 
   const actions: BannerAction[] = [];
   if (isOnline && report.retryCommands.length > 0) {
@@ -96,13 +101,16 @@ function BatchNotice({ batch }: { batch: Batch }): ReactElement {
     actions.push({ label: t('batches.undo.command'), onPress: () => control.undoBatch(batch) });
   }
 
+  // A notice that ends by itself gives the width of the close button to its action.
+  const isDismissible = actions.length === 0 || !(isTemporary || status === 'pending');
+
   return (
     <Banner
       tone={STATUS_TONES[status]}
       isBusy={status === 'pending'}
       {...describeBatch(t, batch, report)}
       actions={actions}
-      onDismiss={actions.length > 0 && status !== 'failed' ? undefined : control.dismissNotice}
+      onDismiss={isDismissible ? control.dismissNotice : undefined}
     />
   );
 }

@@ -55,9 +55,10 @@ function OpenRoom({ connection, room }: { connection: Connection; room: Room }):
   useEffect(() => {
     if (Platform.OS !== 'android' || !isVisible || block) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      const hasSelection = control.store.getState().selectedIds.size > 0;
+      const { selectedIds, tiles, pollError } = control.store.getState();
+      const hasGrid = tiles.length > 0 && pollError?.kind !== 'roomNotFound';
       control.clearSelection();
-      return hasSelection;
+      return hasGrid && selectedIds.size > 0;
     });
     return () => subscription.remove();
   }, [block, control, isVisible]);

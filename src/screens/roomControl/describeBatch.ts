@@ -11,12 +11,12 @@ export function describeBatch(
   batch: Batch,
   report: BatchReport,
 ): { title: string; message: string } {
-  const { status, error, doneCount, targetCount, offlineCount } = report;
+  const { status, error, doneCount, targetCount } = report;
   const action = getBatchName(t, batch, 'command');
   const progress = t('room.notice.progress', { count: doneCount, total: targetCount });
   const notes = [
     ...batch.commands.flatMap((command) => describeWakeExclusions(t, command)),
-    ...(offlineCount > 0 ? [t('room.notice.offNotLocked', { count: offlineCount })] : []),
+    ...describeOfflineTargets(t, batch, report),
     ...(batch.hasLogError ? [t('room.notice.logFailure')] : []),
   ];
   const appendNotes = (text: string): string => [text, ...notes].join(' · ');
@@ -27,8 +27,8 @@ export function describeBatch(
       message: appendNotes(doneCount > 0 ? progress : t('room.notice.waiting')),
     };
   }
+  if (status === 'noEffect') return { title: action, message: appendNotes(progress) };
   if (status === 'done') {
-    if (doneCount === 0) return { title: action, message: appendNotes(progress) };
     return {
       title: getBatchName(t, batch, 'done'),
       message: appendNotes(t('common.computerCount', { count: doneCount })),
@@ -64,6 +64,16 @@ export function describeMissingTargets(t: TFunction, command: Command): string {
   if (exclusions.length > 0) return exclusions.join(' · ');
   const needsOnlineTargets = command.action.type === 'power' && !isWake(command);
   return t(needsOnlineTargets ? 'room.notice.noneOn' : 'room.notice.onlyTeacher');
+}
+
+function describeOfflineTargets(t: TFunction, batch: Batch, report: BatchReport): string[] {
+  const { offlineCount: count, offlineLocks } = report;
+  if (count === 0) return [];
+  if (offlineLocks.length === batch.commands.length) {
+    return [t('room.notice.offNotLocked', { count })];
+  }
+  const locks = offlineLocks.map((lock) => t(`locks.${lock}.name`)).join(', ');
+  return [t('room.notice.offPartlyLocked', { count, locks })];
 }
 
 function getBatchName(t: TFunction, { kind, commands }: Batch, form: 'command' | 'done'): string {

@@ -13,6 +13,8 @@ export function createBatchSender(
   { connectionId, serverRoomId, network, sessions, log }: RoomDependencies,
 ): (request: BatchRequest) => Promise<void> {
   let lastBatchId = 0;
+  /** By id, with their failures so far: the notice may be dismissed between two responses. */
+  const batchesInFlight = new Map<number, Batch>();
 
   function findObstacle(commands: Command[]): Notice | null {
     const { computers, sendingChannels } = store.getState();
@@ -27,13 +29,11 @@ export function createBatchSender(
   }
 
   /** A failure is shown even if a later tap has replaced the batch's notice. */
-  function showFailure(batch: Batch, getChanges: (shownBatch: Batch) => Partial<Batch>): void {
-    const { notice } = store.getState();
-    const shownBatch =
-      notice?.type === 'batch' && notice.batch.id === batch.id ? notice.batch : batch;
-    store.setState({
-      notice: { type: 'batch', batch: { ...shownBatch, ...getChanges(shownBatch) } },
-    });
+  function showFailure(batch: Batch, getChanges: (latestBatch: Batch) => Partial<Batch>): void {
+    const latestBatch = batchesInFlight.get(batch.id) ?? batch;
+    const failedBatch = { ...latestBatch, ...getChanges(latestBatch) };
+    batchesInFlight.set(batch.id, failedBatch);
+    store.setState({ notice: { type: 'batch', batch: failedBatch } });
   }
 
   async function sendCommand(
@@ -93,6 +93,8 @@ export function createBatchSender(
     const channels = commands.map(({ action }) => getChannel(action));
     const errors = { ...batch.errors };
     for (const channel of channels) delete errors[channel];
+    const sentBatch = { ...batch, errors };
+    batchesInFlight.set(batch.id, sentBatch);
 
     store.setState({
       tracking: commands.reduce(
@@ -100,10 +102,11 @@ export function createBatchSender(
         tracking,
       ),
       sendingChannels: [...sendingChannels, ...channels],
-      notice: { type: 'batch', batch: { ...batch, errors } },
+      notice: { type: 'batch', batch: sentBatch },
     });
-    await Promise.all(
-      commands.map((command) => sendCommand({ ...batch, errors }, command, tracking)),
-    );
+    await Promise.all(commands.map((command) => sendCommand(sentBatch, command, tracking)));
+    if (!store.getState().sendingChannels.some((channel) => hasChannel(batch, channel))) {
+      batchesInFlight.delete(batch.id);
+    }
   };
 }

@@ -12,7 +12,7 @@ import { createRelockCommands } from '@/domain/lostLocks';
 import { createPresetCommands, type PresetKind } from '@/domain/presets';
 import { resolveRoomScope, resolveScope, type Scope } from '@/domain/scope';
 import type { Settings } from '@/domain/settings';
-import { createUndoCommands } from '@/domain/undo';
+import { createUndoCommands, removeUndoneLocks } from '@/domain/undo';
 
 import { createBatchSender } from './batchSender';
 import type { Poller } from './poller';
@@ -111,13 +111,14 @@ export function createCommandActions(
       store.setState({ notice: checkNotice });
       const hasPolled = await poller.pollNow();
 
-      const { notice, pollError, tracking } = store.getState();
+      const { notice, pollError, tracking, computers } = store.getState();
       if (!hasPolled || pollError) {
         const error = pollError ?? { kind: 'connectionLost' };
         store.setState({ notice: { ...checkNotice, error } });
         return;
       }
       const commands = createUndoCommands(batch, tracking);
+      store.setState({ tracking: removeUndoneLocks(batch, tracking, computers) });
       if (commands.length > 0) submitBatch({ kind: 'undo', commands });
       else if (notice === checkNotice) store.setState({ notice: { type: 'nothingToUndo' } });
     },

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import type { Batch } from '@/domain/batch';
 import { removeLostLocks } from '@/domain/lostLocks';
 import { resolveRoomScope } from '@/domain/scope';
 
@@ -23,6 +24,8 @@ export interface RoomControl extends CommandActions, Pick<Poller, 'startPolling'
   selectAll(): void;
   clearSelection(): void;
   dismissNotice(): void;
+  /** Dismisses the notice only if it still shows `batch`, so that a newer failure stays. */
+  expireNotice(batch: Batch): void;
   dismissLostLocks(): void;
 }
 
@@ -66,6 +69,11 @@ export function createRoomControl(dependencies: RoomDependencies): RoomControl {
 
     clearSelection: () => store.setState({ selectedIds: new Set() }),
     dismissNotice: () => store.setState({ notice: null }),
+
+    expireNotice(batch) {
+      const { notice } = store.getState();
+      if (notice?.type === 'batch' && notice.batch === batch) store.setState({ notice: null });
+    },
 
     dismissLostLocks: () =>
       store.setState(({ computers, tracking }) => ({

@@ -16,10 +16,16 @@ import { getActionIcon, type IconName } from '@/theme/icons';
 import { useBatchReport, useRoomControl, useRoomState } from '../roomContext';
 import { useResultHaptic } from '../useResultHaptic';
 
+const FAILED_HEADER = {
+  icon: 'alert-circle-outline',
+  tone: 'error',
+  titleKey: 'room.endLesson.failed',
+} as const;
 const HEADERS = {
   pending: { icon: 'flag-checkered', tone: 'primary', titleKey: 'room.endLesson.pending' },
   done: { icon: 'check', tone: 'success', titleKey: 'batches.endLesson.done' },
-  failed: { icon: 'alert-circle-outline', tone: 'error', titleKey: 'room.endLesson.failed' },
+  noEffect: FAILED_HEADER,
+  failed: FAILED_HEADER,
 } as const;
 
 export function LessonReport({ batch, onClose }: { batch: Batch; onClose(): void }): ReactElement {
@@ -87,6 +93,7 @@ function ReportStep({ icon, title, batch }: ReportStepProps): ReactElement {
   const statusIcons = {
     pending: <Spinner />,
     done: <Icon name="check-circle" color="success" />,
+    noEffect: null,
     failed: <Icon name="alert-circle" color="error" />,
   };
   const names = failedComputers.map(({ name }) => name).join(', ');
@@ -101,7 +108,8 @@ function ReportStep({ icon, title, batch }: ReportStepProps): ReactElement {
     >
       {status === 'failed' && (
         <Text variant="caption" color="error">
-          {error ? t(`errors.${error.kind}.title`) : t('room.endLesson.notDone', { names })}
+          {error && `${t(`errors.${error.kind}.title`)}\n`}
+          {t('room.endLesson.notDone', { names })}
         </Text>
       )}
     </ListCard>
