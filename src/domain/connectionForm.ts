@@ -34,7 +34,8 @@ export function parseConnectionForm(
   values: ConnectionFormValues,
   stored: Pick<Connection, 'host'> | null,
 ): FormResult {
-  const label = values.label.trim();
+  // Composed, so that a pasted umlaut counts as one character.
+  const label = values.label.trim().normalize();
   const username = values.username.trim();
   const { password } = values;
   const addressResult = parseServerAddress(values.address);

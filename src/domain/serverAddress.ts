@@ -21,13 +21,18 @@ const HTTPS_PORT = 443;
 const MAX_PORT = 65_535;
 // Zero-width and direction marks come along when an address is copied from a document.
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+// Mail programs and instructions put an address in quotation marks or angle brackets.
+const ENCLOSING_MARKS = /^[<"'„“‚‘«»]|[>"'“”‘’«»]$/g;
 const SCHEME_AND_AUTHORITY = /^(?:([a-z][a-z0-9+-]*):\/\/|(https?):\/?(?!\d+(?:\/|$)))?([^/\\?#]*)/;
 const HOST_AND_PORT = /^(\[.*\]|[^:]*)(?::([^:]*))?$/;
+// Expo's URL class accepts "10.0.0.08" and "[::010.0.0.1]", which the standard refuses.
+const ZERO_PADDED_IPV4 = /(^|\.)0\d+]?$|[:.]0\d+\.[\d.]+]$/;
 const HOST_NAME = /^(?=.{1,253}$)[a-z0-9_-]{1,63}(\.[a-z0-9_-]{1,63})*$/;
 
 /** Reads an address as people type or paste it. Any path is dropped. */
 export function parseServerAddress(text: string): AddressResult {
-  const cleanText = text.replace(INVISIBLE_CHARACTERS, '').trim().toLowerCase();
+  const visibleText = text.replace(INVISIBLE_CHARACTERS, '').trim();
+  const cleanText = visibleText.replace(ENCLOSING_MARKS, '').trim().toLowerCase();
   if (cleanText === '') return { ok: false, problem: 'empty' };
 
   const [, fullScheme, mistypedScheme, authority = ''] = SCHEME_AND_AUTHORITY.exec(cleanText) ?? [];
@@ -38,7 +43,7 @@ export function parseServerAddress(text: string): AddressResult {
 
   const [, hostText = '', portText] = HOST_AND_PORT.exec(authority) ?? [];
   // The phone's URL class has no punycode.
-  if (/[^\x00-\x7f]/.test(hostText)) return { ok: false, problem: 'nonAsciiHost' };
+  if (/[^\x00-\x7f]/.test(hostText.trim())) return { ok: false, problem: 'nonAsciiHost' };
   const host = normalizeHost(hostText.trim());
   if (host === null) return { ok: false, problem: 'invalidHost' };
 
@@ -64,6 +69,7 @@ function normalizeHost(text: string): string | null {
   const host = text.replace(/\.$/, '');
   // "https//host" lacks its colon; the scheme must not be taken for the host.
   if (/^https?$/.test(host) || !URL.canParse(`https://${host}`)) return null;
+  if (ZERO_PADDED_IPV4.test(host)) return null;
 
   const { hostname } = new URL(`https://${host}`);
   if (host.startsWith('[')) return hostname;
