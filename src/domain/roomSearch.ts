@@ -7,14 +7,16 @@ export interface BuildingGroup {
 
 /** Indexes `rooms` once; the returned function gives those that contain every word of a query. */
 export function createRoomSearch(rooms: readonly Room[]): (query: string) => Room[] {
-  const entries = rooms.map((room) => {
-    const text = `${room.name} ${room.building ?? ''}`;
-    return { room, searchText: `${normalizeText(text)} ${normalizeText(expandUmlauts(text))}` };
-  });
+  const entries = rooms.map((room) => ({
+    room,
+    searchText: [room.name, room.building ?? ''].flatMap(getSpellings).join(' '),
+  }));
   return (query) => {
-    const words = query.split(/\s+/).map(normalizeText);
+    const words = query.split(/\s+/).map(getSpellings);
     return entries
-      .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+      .filter(({ searchText }) =>
+        words.every((spellings) => spellings.some((spelling) => searchText.includes(spelling))),
+      )
       .map(({ room }) => room);
   };
 }
@@ -39,7 +41,7 @@ function normalizeText(text: string): string {
     .replace(/ß/g, 'ss');
 }
 
-/** "Bücherei" is also typed as "Buecherei". */
-function expandUmlauts(text: string): string {
-  return text.normalize('NFD').replace(/\u0308/g, 'e');
+/** "Bücherei" is also written "Bucherei" and "Buecherei", by teachers and by servers. */
+function getSpellings(text: string): string[] {
+  return [text, text.normalize('NFD').replace(/\u0308/g, 'e')].map(normalizeText);
 }
