@@ -29,6 +29,7 @@ export function mapErrorResponse(status: number, body: unknown): ApiError {
   if (kind && status >= 400 && status < 500) return { kind, reason };
   // A proxy may refuse without the error body. Repeating such a sign-in could lock the account.
   if (status === 401) return { kind: 'invalidCredentials', reason };
+  if (status === 403 && error) return { kind: 'forbidden', reason };
   if (status === 429) return { kind: 'rateLimited', reason };
   return { kind: 'unexpectedResponse' };
 }

@@ -53,6 +53,10 @@ export async function requestCommand(
 }
 
 function getRoomPath(serverRoomId: string): string {
+  // No encoding keeps these from being resolved as dot segments, which would address another path.
+  if (serverRoomId === '.' || serverRoomId === '..') {
+    throw new ApiException({ kind: 'roomNotFound', reason: null });
+  }
   return `/api/v1/rooms/${encodeURIComponent(serverRoomId)}`;
 }
 

@@ -1,4 +1,9 @@
-import { type ApiError, type ApiResult, isBlockingError } from '@/domain/apiResult';
+import {
+  type ApiError,
+  type ApiResult,
+  isBlockingError,
+  isCertificateError,
+} from '@/domain/apiResult';
 import type { Command } from '@/domain/command';
 import type { Computer } from '@/domain/computer';
 import type { Room } from '@/domain/room';
@@ -13,6 +18,9 @@ import {
   requestRooms,
   requestToken,
 } from './serverApi';
+
+/** Polls would otherwise repeat a rate-limited sign-in every 10 s and keep the limit in force. */
+const RATE_LIMIT_BACKOFF_MS = 60_000;
 
 /** The signed-in calls of one connection. After a blocking error only `signIn` reaches the server. */
 export interface Session {
@@ -46,9 +54,11 @@ export function createSession(options: SessionOptions): Session {
   let token = options.initialToken;
   let pendingSignIn: Promise<string> | null = null;
   let blockingError: ApiError | null = null;
+  let rateLimit: { error: ApiError; expiresAt: number } | null = null;
 
   function setBlockingError(error: ApiError | null): void {
-    if (error?.kind === blockingError?.kind) return;
+    // A repeated certificate error can carry another fingerprint.
+    if (error?.kind === blockingError?.kind && !(error && isCertificateError(error))) return;
     blockingError = error;
     options.onBlockChange(error);
   }
@@ -60,13 +70,17 @@ export function createSession(options: SessionOptions): Session {
   }
 
   async function requestNewToken(): Promise<string> {
+    if (rateLimit && Date.now() < rateLimit.expiresAt) throw new ApiException(rateLimit.error);
     const credentials = await options.readCredentials();
     if (credentials === null) throw new ApiException({ kind: 'missingSecret' });
 
     const result = await verifyCredentials(options.transport, options.endpoint, credentials);
     if (result.ok) return result.value;
-    // A disabled account is a refusal like a wrong password: polling must not repeat it.
     const { error } = result;
+    if (error.kind === 'rateLimited') {
+      rateLimit = { error, expiresAt: Date.now() + RATE_LIMIT_BACKOFF_MS };
+    }
+    // A disabled account is a refusal like a wrong password: polling must not repeat it.
     throw new ApiException(
       error.kind === 'forbidden' ? { ...error, kind: 'invalidCredentials' } : error,
     );
@@ -86,9 +100,16 @@ export function createSession(options: SessionOptions): Session {
     return pendingSignIn;
   }
 
-  async function getAuthorization(): Promise<string> {
+  function throwIfBlocked(): void {
     if (blockingError) throw new ApiException(blockingError);
-    return `Bearer ${token ?? (await renewToken())}`;
+  }
+
+  async function getAuthorization(): Promise<string> {
+    throwIfBlocked();
+    const currentToken = token ?? (await renewToken());
+    // Another request can meet a blocking error during the sign-in.
+    throwIfBlocked();
+    return `Bearer ${currentToken}`;
   }
 
   signedInHttp.interceptors.request.use(async (config) => {
