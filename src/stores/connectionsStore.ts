@@ -11,7 +11,10 @@ import {
   writeDefaultConnection,
 } from '@/lib/database/connectionRepository';
 import type { Database } from '@/lib/database/database';
-import { purgeObsoleteSecrets } from '@/lib/database/obsoleteSecretRepository';
+import {
+  insertObsoleteSecret,
+  purgeObsoleteSecrets,
+} from '@/lib/database/obsoleteSecretRepository';
 import type { Services } from '@/lib/device/services';
 
 import type { LogState } from './logStore';
@@ -45,14 +48,15 @@ export function createConnectionsStore(
 
   /** A new password goes under a new key, so the old one works until the row is replaced. */
   async function persistConnection(connection: Connection, password: string): Promise<void> {
-    if (password) await secretStore.writeSecret(connection.secretKey, password);
     try {
+      if (password) {
+        await insertObsoleteSecret(database, connection.secretKey);
+        await secretStore.writeSecret(connection.secretKey, password);
+      }
       await writeConnection(database, connection);
-    } catch (exception) {
-      if (password) await secretStore.deleteSecret(connection.secretKey);
-      throw exception;
+    } finally {
+      await purgeObsoleteSecrets(database, secretStore);
     }
-    await purgeObsoleteSecrets(database, secretStore);
   }
 
   return createStore<ConnectionsState>((set, get) => ({

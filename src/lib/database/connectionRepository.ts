@@ -17,6 +17,7 @@ export function writeConnection(database: Database, connection: Connection): Pro
       'INSERT INTO obsoleteSecrets SELECT secretKey FROM connections WHERE id = ? AND secretKey <> ?',
       [id, secretKey],
     );
+    await sql.runAsync('DELETE FROM obsoleteSecrets WHERE secretKey = ?', [secretKey]);
     await sql.runAsync(
       `DELETE FROM rooms WHERE connectionId IN
          (SELECT id FROM connections WHERE id = ? AND (host <> ? OR port IS NOT ?))`,

@@ -2,6 +2,11 @@ import type { SecretStore } from '@/lib/device/secretStore';
 
 import type { Database } from './database';
 
+/** Call before writing a new secret: it is then purged unless `writeConnection` refers to it. */
+export async function insertObsoleteSecret(database: Database, secretKey: string): Promise<void> {
+  await database.query('INSERT INTO obsoleteSecrets VALUES (?)', [secretKey]);
+}
+
 /**
  * SQLite and secure storage share no transaction. The transaction that stops using a secret lists
  * its key, and this deletes the listed secrets afterwards. Never rejects: a key stays listed after
