@@ -25,7 +25,10 @@ export function createSettingsStore(
         await writeSetting(database, name, value);
         storedSettings = { ...storedSettings, [name]: value };
       } catch (exception) {
-        set({ settings: { ...get().settings, [name]: storedSettings[name] } });
+        // A later change has its own write, which decides.
+        if (get().settings[name] === value) {
+          set({ settings: { ...get().settings, [name]: storedSettings[name] } });
+        }
         throw exception;
       }
     },
