@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type ApiError, isCertificateError, isCredentialError } from '@/domain/apiResult';
 import type { Connection } from '@/domain/connection';
 import { useIsOnline, useStores } from '@/hooks/useAppContext';
-import { useErrorText } from '@/hooks/useErrorText';
+import { type ErrorText, useErrorText } from '@/hooks/useErrorText';
 import { useRootNavigation } from '@/navigation/routes';
 import { getErrorIcon } from '@/theme/icons';
 
@@ -52,10 +52,14 @@ export function ConnectionBlockView({ connection, error }: ConnectionBlockViewPr
         )
       }
     >
-      {needsCredentials || isCertificateError(error) ? (
-        <Button label={t('connections.edit')} onPress={openEditor} />
-      ) : (
-        <SignInAgainButton connectionId={connectionId} />
+      {/* Also for a certificate error, which a captive portal or another network can cause. */}
+      {!needsCredentials && <SignInAgainButton connectionId={connectionId} block={error} />}
+      {(needsCredentials || isCertificateError(error)) && (
+        <Button
+          variant={needsCredentials ? 'primary' : 'secondary'}
+          label={t('connections.edit')}
+          onPress={openEditor}
+        />
       )}
       <Button
         variant="secondary"
@@ -66,8 +70,14 @@ export function ConnectionBlockView({ connection, error }: ConnectionBlockViewPr
   );
 }
 
-function SignInAgainButton({ connectionId }: { connectionId: string }): ReactElement {
+interface SignInAgainButtonProps {
+  connectionId: string;
+  block: ApiError;
+}
+
+function SignInAgainButton({ connectionId, block }: SignInAgainButtonProps): ReactElement {
   const { t } = useTranslation();
+  const getErrorText = useErrorText();
   const { sessions } = useStores();
   const isOnline = useIsOnline();
   const [isSigningIn, setIsSigningIn] = useState(false);
@@ -81,16 +91,18 @@ function SignInAgainButton({ connectionId }: { connectionId: string }): ReactEle
     if (!result.ok) setError(result.error);
   }
 
+  /** The screen already explains the block's own error. */
+  function describeFailure(failure: ApiError): ErrorText {
+    const text = getErrorText(failure);
+    return failure.kind === block.kind
+      ? { title: t('connections.signInFailed'), message: text.title }
+      : text;
+  }
+
   return (
     <>
       {!isOnline && <Banner tone="error" icon="wifi-off" title={t('errors.offline.title')} />}
-      {isOnline && error && (
-        <Banner
-          tone="error"
-          title={t('connections.signInFailed')}
-          message={t(`errors.${error.kind}.title`)}
-        />
-      )}
+      {isOnline && error && <Banner tone="error" {...describeFailure(error)} />}
       <Button
         label={t('connections.signInAgain')}
         disabled={!isOnline}

@@ -38,6 +38,7 @@ export function ConnectionFormFields({
       <FormField
         {...shared}
         name="address"
+        dependentName="password"
         icon="server-outline"
         placeholder={t('editor.addressPlaceholder')}
         keyboardType="url"

@@ -17,6 +17,8 @@ interface FormFieldProps extends TextInputProps {
   form: ConnectionForm;
   scroll: FieldScroll;
   name: keyof ConnectionFormValues;
+  /** A field whose validity depends on this one's value. */
+  dependentName?: keyof ConnectionFormValues;
   icon: IconName;
   hint?: string;
   trailing?: ReactNode;
@@ -26,6 +28,7 @@ export function FormField({
   form,
   scroll,
   name,
+  dependentName,
   icon,
   hint,
   trailing,
@@ -35,7 +38,7 @@ export function FormField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control: form.control, name });
+  } = useController({ control: form.control, name, rules: { deps: dependentName } });
   const [isFocused, setIsFocused] = useState(false);
   const label = t(`editor.${name}`);
   const error = fieldState.error && t(`editor.problems.${fieldState.error.type as FormProblem}`);
