@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, layout } from '@/theme/theme';
 
+import { Bar } from './Bar';
+
 /** Floats over the end of a list, so that its content appears without moving any row. */
 export function BottomOverlay({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.overlay}>
       <LinearGradient colors={[colors.backgroundClear, colors.background]} style={styles.fade} />
-      <View style={styles.content}>{children}</View>
+      <Bar style={styles.content}>{children}</Bar>
     </View>
   );
 }

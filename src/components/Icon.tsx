@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { IconName } from '@/theme/icons';
 import { type ColorName, colors } from '@/theme/theme';
@@ -11,6 +11,10 @@ interface IconProps {
 }
 
 /** Decorative: the control around an icon carries the label. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: IconProps): ReactElement {
   return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { IconName } from '@/theme/icons';
 import { colors, radii, type Tone } from '@/theme/theme';
 
@@ -25,6 +25,9 @@ interface ListCardProps extends AccessibilityProps {
   disabled?: boolean;
 }
 
+/** Larger text needs the icon's width to keep long words in one piece. */
+const MAX_FONT_SCALE_WITH_ICON = 1.3;
+
 export function ListCard({
   icon,
   tone,
@@ -38,8 +41,7 @@ export function ListCard({
   disabled,
   ...accessibilityProps
 }: ListCardProps): ReactElement {
-  // Large text needs the icon's width to keep long words in one piece.
-  const isLargeText = useIsLargeText();
+  const isLargeText = useFontScale() > MAX_FONT_SCALE_WITH_ICON;
   const style = [styles.card, styles[surface]];
   const content = (
     <>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout } from '@/theme/theme';
 
+import { Bar } from './Bar';
 import { Glow } from './Glow';
 
 interface ScreenProps {
@@ -38,7 +39,7 @@ export function Screen({
 
 /** The buttons at the bottom of a screen. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.footer}>{children}</View>;
+  return <Bar style={styles.footer}>{children}</Bar>;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/theme/theme';
 
+import { Bar } from './Bar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -24,7 +25,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <Bar style={styles.header}>
       {leading}
       <View style={styles.titles}>
         {title !== undefined && (
@@ -39,7 +40,7 @@ export function ScreenHeader({
         )}
       </View>
       {children}
-    </View>
+    </Bar>
   );
 }
 

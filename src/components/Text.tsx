@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, use } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
-import { type ColorName, colors, layout, typography } from '@/theme/theme';
+import { MaxFontScaleContext } from '@/hooks/useFontScale';
+import { type ColorName, colors, typography } from '@/theme/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -12,19 +13,22 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Titles are large already; at twice the size one German word would exceed the screen. */
-const MAX_TITLE_FONT_SCALE = 1.3;
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.3,
+  title: 1.6,
+};
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isCentered = false,
   style,
   ...props
 }: TextProps): ReactElement {
-  const isTitle = variant === 'display' || variant === 'title';
+  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_FONT_SCALES[variant] ?? Infinity);
   return (
     <PaperText
-      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : layout.maxFontScale}
+      maxFontSizeMultiplier={maxFontScale}
       android_hyphenationFrequency="normal"
       style={[
         typography[variant],
@@ -34,4 +38,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -63,6 +63,7 @@ export const layout = {
   maxGridWidth: 1100,
   disabledOpacity: 0.5,
   maxFontScale: 2,
+  maxBarFontScale: 1.35,
 } as const;
 
 export const fontFamilies = {

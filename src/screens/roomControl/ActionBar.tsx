@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -35,7 +36,7 @@ export function ActionBar({ onOpenSheet }: { onOpenSheet(sheet: RoomSheet): void
   const disabled = !isOnline || !isLoaded;
 
   return (
-    <View style={[styles.bar, { maxHeight: maxActionBarHeight }]}>
+    <Bar style={[styles.bar, { maxHeight: maxActionBarHeight }]}>
       <View style={styles.header}>
         {isOnline ? (
           <>
@@ -73,7 +74,7 @@ export function ActionBar({ onOpenSheet }: { onOpenSheet(sheet: RoomSheet): void
           <Text variant="captionStrong">{t('power.title')}</Text>
         </Touchable>
       </ScrollView>
-    </View>
+    </Bar>
   );
 }
 

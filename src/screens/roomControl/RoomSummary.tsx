@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
 import { StatusPill } from '@/components/StatusPill';
 import { useIsOnline } from '@/hooks/useAppContext';
-import { useFontScale, useIsLargeText } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/useFontScale';
 import { playSelectionHaptic } from '@/lib/device/haptics';
 import { layout } from '@/theme/theme';
 
@@ -13,12 +14,18 @@ import { useRoomControl, useRoomState } from './roomContext';
 
 /** In a narrower window an icon replaces the words of the second pill. */
 const MIN_WIDTH_FOR_WORDS = 360;
+const MIN_WIDTH_FOR_ONE_LINE = 270;
+
+/** The window's width, reduced by the enlargement of a bar's text. */
+function useUnscaledWidth(): number {
+  return useWindowDimensions().width / Math.min(useFontScale(), layout.maxBarFontScale);
+}
 
 /** Its height does not depend on what it shows, so the grid below never moves. */
 export function RoomSummary(): ReactElement {
   const { t } = useTranslation();
   const control = useRoomControl();
-  const isLargeText = useIsLargeText();
+  const fitsOneLine = useUnscaledWidth() >= MIN_WIDTH_FOR_ONE_LINE;
   const isLoaded = useRoomState(({ fetchedAt }) => fetchedAt !== null);
   const hasSelection = useRoomState(({ selectedIds }) => selectedIds.size > 0);
 
@@ -29,7 +36,7 @@ export function RoomSummary(): ReactElement {
   }
 
   return (
-    <View style={[styles.summary, !isLargeText && styles.row]}>
+    <Bar style={[styles.summary, fitsOneLine && styles.row]}>
       <View style={styles.pills}>
         <SummaryPills />
       </View>
@@ -39,7 +46,7 @@ export function RoomSummary(): ReactElement {
         disabled={!isLoaded}
         onPress={toggleAll}
       />
-    </View>
+    </Bar>
   );
 }
 
@@ -51,7 +58,7 @@ function SummaryPills(): ReactElement {
   );
   const hasPollError = useRoomState(({ pollError }) => pollError !== null);
   const isOnline = useIsOnline();
-  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_WIDTH_FOR_WORDS;
+  const isNarrow = useUnscaledWidth() < MIN_WIDTH_FOR_WORDS;
   if (isUpdating && isOnline) return <StatusPill tone="neutral" label={t('room.updating')} />;
 
   const isCurrent = isOnline && !hasPollError;

@@ -40,10 +40,10 @@ export function useRoomLayout(): RoomLayout {
   );
 
   const barWidth = width - 2 * (ACTION_BAR_MARGIN + ACTION_BAR_PADDING + 1);
+  const minToggleWidth = MIN_TOGGLE_WIDTH * Math.min(fontScale, layout.maxBarFontScale);
   const toggleColumnCount =
     [8, 4, 3].find(
-      (columnCount) =>
-        divideWidth(barWidth, columnCount, TOGGLE_GAP) >= MIN_TOGGLE_WIDTH * fontScale,
+      (columnCount) => divideWidth(barWidth, columnCount, TOGGLE_GAP) >= minToggleWidth,
     ) ?? 2;
 
   return {
@@ -51,7 +51,7 @@ export function useRoomLayout(): RoomLayout {
     tileWidth: divideWidth(gridWidth, tileColumnCount, layout.gap),
     tileHeight: Math.ceil(TILE_FIXED_HEIGHT + TILE_TEXT_HEIGHT * fontScale),
     toggleWidth: divideWidth(barWidth, toggleColumnCount, TOGGLE_GAP),
-    maxActionBarHeight: window.height / 2,
+    maxActionBarHeight: window.height * 0.6,
   };
 }
 
