@@ -1,12 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import type { Computer } from '@/domain/computer';
 import type { TileLabel } from '@/domain/tileLabels';
-import { getTrackedActions } from '@/domain/tracking';
+import { getTrackedActions, type TrackedActions } from '@/domain/tracking';
 import { playSelectionHaptic } from '@/lib/device/haptics';
 import { colors, layout, radii } from '@/theme/theme';
 
@@ -23,19 +24,39 @@ interface ComputerTileProps extends TileLabel {
 const PADDING = 9;
 const LOCK_ICON_SIZE = 16;
 
-export const ComputerTile = memo(function ComputerTile({
+export const ComputerTile = memo(function ComputerTile(
+  props: ComputerTileProps,
+): ReactElement | null {
+  const { computerId } = props;
+  // A room command changes every tile. Deferring that lets the request and the toggle go first.
+  const computer = useDeferredValue(useRoomState(({ computers }) => computers.get(computerId)));
+  const actions = useDeferredValue(
+    useRoomState(({ tracking }) => getTrackedActions(tracking, computerId)),
+  );
+  const isSelected = useRoomState(({ selectedIds }) => selectedIds.has(computerId));
+
+  if (!computer) return null;
+  return <TileView {...props} computer={computer} actions={actions} isSelected={isSelected} />;
+});
+
+interface TileViewProps extends ComputerTileProps {
+  computer: Computer;
+  actions: TrackedActions;
+  isSelected: boolean;
+}
+
+const TileView = memo(function TileView({
   computerId,
   label,
   width,
   height,
   onOpenSheet,
-}: ComputerTileProps): ReactElement | null {
+  computer,
+  actions,
+  isSelected,
+}: TileViewProps): ReactElement {
   const { t } = useTranslation();
   const control = useRoomControl();
-  const computer = useRoomState(({ computers }) => computers.get(computerId));
-  const actions = useRoomState(({ tracking }) => getTrackedActions(tracking, computerId));
-  const isSelected = useRoomState(({ selectedIds }) => selectedIds.has(computerId));
-  if (!computer) return null;
 
   const tile = describeTile(t, computer, actions);
   const iconSize = Math.min(LOCK_ICON_SIZE, (width - 2 * PADDING) / tile.icons.length - 1);
