@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { QrCode } from '@/components/QrCode';
@@ -15,6 +16,7 @@ const LIT_WALL_COLORS = ['#8D93A0', '#454D60'] as const;
 
 /** Draws a sign on a wall. A click on the sign chooses the code that the camera reads. */
 function BrowserCamera({ isTorchOn, onScan, onFailure }: ScannerCameraProps): ReactElement {
+  const { i18n } = useTranslation();
   const { width, height } = useWindowDimensions();
   const [isPicking, setIsPicking] = useState(false);
 
@@ -34,7 +36,7 @@ function BrowserCamera({ isTorchOn, onScan, onFailure }: ScannerCameraProps): Re
           size={Math.min(width * 0.46, height * 0.34, 210)}
         />
         <Text variant="smallStrong" color="ink" isCentered style={styles.caption}>
-          Click to scan
+          {i18n.language === 'de' ? 'Zum Scannen klicken' : 'Click to scan'}
         </Text>
       </Pressable>
       {isPicking && (

@@ -7,12 +7,14 @@ import { ScreenFooter } from './Screen';
 
 interface ExportLayoutProps {
   preview: ReactNode;
+  /** Below the preview, or above the actions in landscape. */
+  caption: ReactNode;
   /** Messages and buttons. */
   children: ReactNode;
 }
 
 /** A preview above its actions, or beside them in landscape. Each part scrolls if it must. */
-export function ExportLayout({ preview, children }: ExportLayoutProps): ReactElement {
+export function ExportLayout({ preview, caption, children }: ExportLayoutProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   return (
@@ -23,13 +25,17 @@ export function ExportLayout({ preview, children }: ExportLayoutProps): ReactEle
         alwaysBounceVertical={false}
       >
         {preview}
+        {!isLandscape && caption}
       </ScrollView>
       <ScrollView
         style={isLandscape ? styles.fill : styles.bottomActions}
         contentContainerStyle={styles.actions}
         alwaysBounceVertical={false}
       >
-        <ScreenFooter>{children}</ScreenFooter>
+        <ScreenFooter>
+          {isLandscape && <View style={styles.sideCaption}>{caption}</View>}
+          {children}
+        </ScreenFooter>
       </ScrollView>
     </View>
   );
@@ -46,6 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.screenMargin,
     paddingVertical: layout.gap,
   },
+  sideCaption: { alignItems: 'center', paddingBottom: layout.gap },
   bottomActions: { flexGrow: 0, maxHeight: '70%' },
   actions: { flexGrow: 1, justifyContent: 'center' },
 });

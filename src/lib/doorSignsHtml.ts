@@ -10,7 +10,7 @@ export interface DoorSignTexts {
 
 const PAGE_WIDTH_MM = 210;
 
-// A sign is smaller than A4 because iOS prints CSS lengths about 7% larger than Android does.
+// A sign is smaller than A4 because WebKit and Chromium scale CSS lengths differently in print.
 // It uses borders and no fills, which saves toner and prints without background graphics.
 const STYLE_SHEET = `
 @page { size: A4; margin: 0; }
@@ -29,7 +29,7 @@ header {
   display: flex; flex-direction: column; justify-content: center; height: 62mm; overflow: hidden;
 }
 h1, header p, footer span { overflow: hidden; overflow-wrap: anywhere; }
-h1 { flex: none; max-height: 3.45em; line-height: 1.15; letter-spacing: -0.02em; }
+h1 { flex: none; max-height: 3.6em; line-height: 1.2; letter-spacing: -0.02em; }
 header p { flex: none; max-height: 2.4em; margin-top: 3mm; font-size: 7mm; line-height: 1.2; color: #475569; }
 svg { flex: none; width: 136mm; height: 136mm; margin: 0 auto; }
 article > p { flex: 1; padding: 0 8mm; font-size: 6mm; line-height: 1.3; }

@@ -16,7 +16,7 @@ export const scanner: typeof en.scanner = {
     denied: {
       title: 'Kein Zugriff auf die Kamera',
       message:
-        'Raumpult braucht die Kamera, um Raumcodes zu lesen. Erlauben Sie den Zugriff in den Einstellungen des Telefons oder wählen Sie den Raum aus der Liste.',
+        'Raumpult braucht die Kamera, um Raumcodes zu lesen. Erlauben Sie den Zugriff in den Einstellungen oder wählen Sie den Raum aus der Liste.',
     },
     failed: {
       title: 'Die Kamera startet nicht',
@@ -63,7 +63,7 @@ export const doorSigns: typeof en.doorSigns = {
   roomCount_one: '{{count}} Raum',
   roomCount_other: '{{count}} Räume',
   progress: 'Seite {{builtPageCount}} von {{pageCount}}…',
-  hint: 'Ein PDF mit einer A4-Seite je Raum. Drucken Sie es einseitig.',
+  hint: 'Ein PDF mit einer A4-Seite je Raum.\nDrucken Sie es einseitig.',
   instruction: 'Für Lehrkräfte: Scannen Sie den Code mit der App Raumpult, um den Raum zu öffnen.',
   omitted_one: '{{count}} Raum erhält kein Schild: Seine Kennung ist zu lang für einen QR-Code.',
   omitted_other:
@@ -74,7 +74,7 @@ export const exporting: typeof en.exporting = {
   mail: 'Per E-Mail senden',
   share: 'Teilen',
   print: 'Drucken',
-  shareInstead: 'Stattdessen teilen',
+  shareInstead: 'Code teilen',
   problems: {
     noMailAccount: {
       title: 'Kein E-Mail-Konto',
@@ -85,11 +85,11 @@ export const exporting: typeof en.exporting = {
       message: 'Versuchen Sie es erneut oder wählen Sie „Teilen“.',
     },
     share: {
-      title: 'Teilen fehlgeschlagen',
+      title: 'Teilen nicht möglich',
       message: 'Prüfen Sie den freien Speicher des Telefons und versuchen Sie es erneut.',
     },
     print: {
-      title: 'Drucken fehlgeschlagen',
+      title: 'Drucken nicht möglich',
       message:
         'Versuchen Sie es erneut oder wählen Sie „Teilen“, um an einem anderen Gerät zu drucken.',
     },

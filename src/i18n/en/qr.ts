@@ -61,7 +61,7 @@ export const doorSigns = {
   roomCount_one: '{{count}} room',
   roomCount_other: '{{count}} rooms',
   progress: 'Page {{builtPageCount}} of {{pageCount}}…',
-  hint: 'One PDF with an A4 page for each room. Print it single-sided.',
+  hint: 'One PDF with an A4 page for each room.\nPrint it single-sided.',
   instruction: 'Teachers: scan this code with the Raumpult app to open the room.',
   omitted_one: '{{count}} room gets no sign: its ID is too long for a QR code.',
   omitted_other: '{{count}} rooms get no sign: their IDs are too long for a QR code.',

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { ExportLayout } from '@/components/ExportLayout';
 import { ExportProblemBanner } from '@/components/ExportProblemBanner';
+import { ShareAndPrintButtons } from '@/components/ShareAndPrintButtons';
 import { Text } from '@/components/Text';
 import type { DoorSign } from '@/domain/doorSign';
 import { useServices } from '@/hooks/useAppContext';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDoorSignsPdf } from '@/hooks/useDoorSignsPdf';
 import { useExport } from '@/hooks/useExport';
-import { useFontScale } from '@/hooks/useFontScale';
 
 import { DoorSignPreview } from './DoorSignPreview';
 
@@ -25,9 +24,6 @@ interface DoorSignsExportProps {
   staleSince: number | null;
 }
 
-/** Share and Print stack where each would get less width than this. */
-const MIN_BUTTON_WIDTH = 120;
-
 export function DoorSignsExport({
   title,
   signs,
@@ -39,7 +35,6 @@ export function DoorSignsExport({
   const { shareSheet, printer } = useServices();
   const { runningKind, problem, runExport, dismissProblem } = useExport();
   const { builtPageCount, createPdf } = useDoorSignsPdf(signs, title);
-  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
 
   const printSigns = (): Promise<void> =>
     runExport('print', async (signal) => printer.printPdf(await createPdf(signal)));
@@ -49,54 +44,46 @@ export function DoorSignsExport({
       shareSheet.shareFile(await createPdf(signal), 'application/pdf'),
     );
 
+  const summary = (
+    <View style={styles.summary}>
+      <Text variant="title" isCentered style={styles.count}>
+        {builtPageCount === null
+          ? t('doorSigns.roomCount', { count: signs.length })
+          : t('doorSigns.progress', { builtPageCount, pageCount: signs.length })}
+      </Text>
+      <Text variant="caption" color="secondaryText" isCentered>
+        {t('doorSigns.hint')}
+      </Text>
+      {staleSince !== null && (
+        <Text variant="captionStrong" color="bodyText" isCentered>
+          {t('common.lastUpdated', { time: formatDateTime(staleSince) })}
+        </Text>
+      )}
+    </View>
+  );
+
   return (
     <ExportLayout
       preview={signs[0] && <DoorSignPreview sign={signs[0]} pageCount={signs.length} />}
+      caption={summary}
     >
-      <View style={styles.summary}>
-        <Text variant="title" isCentered style={styles.count}>
-          {builtPageCount === null
-            ? t('doorSigns.roomCount', { count: signs.length })
-            : t('doorSigns.progress', { builtPageCount, pageCount: signs.length })}
-        </Text>
-        <Text variant="caption" color="secondaryText" isCentered>
-          {t('doorSigns.hint')}
-        </Text>
-        {staleSince !== null && (
-          <Text variant="captionStrong" color="bodyText" isCentered>
-            {t('common.lastUpdated', { time: formatDateTime(staleSince) })}
-          </Text>
-        )}
-      </View>
       {omittedCount > 0 && (
         <Banner tone="primary" title={t('doorSigns.omitted', { count: omittedCount })} />
       )}
       {problem && (
         <ExportProblemBanner problem={problem} onShare={shareSigns} onDismiss={dismissProblem} />
       )}
-      <View style={styles.buttonRow}>
-        <Button
-          variant="secondary"
-          icon="share-variant-outline"
-          label={t('exporting.share')}
-          isBusy={runningKind === 'share'}
-          style={buttonStyle}
-          onPress={shareSigns}
-        />
-        <Button
-          icon="printer-outline"
-          label={t('exporting.print')}
-          isBusy={runningKind === 'print'}
-          style={buttonStyle}
-          onPress={printSigns}
-        />
-      </View>
+      <ShareAndPrintButtons
+        runningKind={runningKind}
+        printVariant="primary"
+        onShare={shareSigns}
+        onPrint={printSigns}
+      />
     </ExportLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 4, paddingBottom: 10 },
+  summary: { gap: 4, paddingTop: 10 },
   count: { fontVariant: ['tabular-nums'] },
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
 });

@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ExportLayout } from '@/components/ExportLayout';
 import { ExportProblemBanner } from '@/components/ExportProblemBanner';
+import { ShareAndPrintButtons } from '@/components/ShareAndPrintButtons';
 import { Text } from '@/components/Text';
 import type { DoorSign } from '@/domain/doorSign';
 import { createFileName } from '@/domain/fileName';
 import { useServices } from '@/hooks/useAppContext';
 import { useDoorSignsPdf } from '@/hooks/useDoorSignsPdf';
 import { useExport } from '@/hooks/useExport';
-import { useFontScale } from '@/hooks/useFontScale';
 
 import { RoomCodeCard } from './RoomCodeCard';
 import { usePngRenderer } from './usePngRenderer';
-
-/** Share and Print stack where each would get less width than this. */
-const MIN_BUTTON_WIDTH = 120;
 
 export function RoomCodeExport({ sign }: { sign: DoorSign }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +22,6 @@ export function RoomCodeExport({ sign }: { sign: DoorSign }): ReactElement {
   const { runningKind, problem, runExport, dismissProblem } = useExport();
   const { sourceView, renderPng } = usePngRenderer(sign.payloadText);
   const { createPdf } = useDoorSignsPdf([sign], t('roomCode.signTitle', { name: sign.name }));
-  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
 
   async function createPng(): Promise<string> {
     return fileCache.writePng(createFileName(`QR ${sign.name}`, 'png'), await renderPng());
@@ -50,19 +46,16 @@ export function RoomCodeExport({ sign }: { sign: DoorSign }): ReactElement {
   const printSign = (): Promise<void> =>
     runExport('print', async (signal) => printer.printPdf(await createPdf(signal)));
 
-  const preview = (
-    <>
-      <RoomCodeCard sign={sign} />
-      <Text variant="caption" color="secondaryText" isCentered style={styles.hint}>
-        {t('roomCode.hint')}
-      </Text>
-    </>
+  const caption = (
+    <Text variant="caption" color="secondaryText" isCentered style={styles.hint}>
+      {t('roomCode.hint')}
+    </Text>
   );
 
   return (
     <>
       {sourceView}
-      <ExportLayout preview={preview}>
+      <ExportLayout preview={<RoomCodeCard sign={sign} />} caption={caption}>
         {problem && (
           <ExportProblemBanner problem={problem} onShare={shareCode} onDismiss={dismissProblem} />
         )}
@@ -72,24 +65,12 @@ export function RoomCodeExport({ sign }: { sign: DoorSign }): ReactElement {
           isBusy={runningKind === 'mail'}
           onPress={mailCode}
         />
-        <View style={styles.buttonRow}>
-          <Button
-            variant="secondary"
-            icon="share-variant-outline"
-            label={t('exporting.share')}
-            isBusy={runningKind === 'share'}
-            style={buttonStyle}
-            onPress={shareCode}
-          />
-          <Button
-            variant="secondary"
-            icon="printer-outline"
-            label={t('exporting.print')}
-            isBusy={runningKind === 'print'}
-            style={buttonStyle}
-            onPress={printSign}
-          />
-        </View>
+        <ShareAndPrintButtons
+          runningKind={runningKind}
+          printVariant="secondary"
+          onShare={shareCode}
+          onPrint={printSign}
+        />
       </ExportLayout>
     </>
   );
@@ -97,5 +78,4 @@ export function RoomCodeExport({ sign }: { sign: DoorSign }): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { maxWidth: 320 },
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
 });

@@ -43,11 +43,11 @@ export function CameraOverlay({
 
   return (
     <>
-      <Viewfinder size={viewfinderSize} color={VIEWFINDER_COLORS[scan.state.status] ?? 'text'} />
       <LinearGradient
         colors={[colors.background, colors.backdrop, colors.backgroundClear]}
         style={[styles.headerScrim, { height: top + 130 }]}
       />
+      <Viewfinder size={viewfinderSize} color={VIEWFINDER_COLORS[scan.state.status] ?? 'text'} />
       <View style={[styles.controls, { top, right, bottom, left }]}>
         <ScreenHeader title={t('scanner.title')}>
           <IconButton

@@ -76,10 +76,12 @@ export function useRoomScan(activeConnectionId: string | undefined): RoomScan {
   }
 
   function handleScan(text: string): void {
-    const lastSeenAt = lastSeenAtByText.current.get(text) ?? -Infinity;
-    const isStillInView = Date.now() - lastSeenAt < RESCAN_DELAY_MS;
-    if (isStillInView || isAccepting.current) lastSeenAtByText.current.set(text, Date.now());
-    if (!isStillInView && isAccepting.current) handleNewCode(text);
+    const lastSeenAt = lastSeenAtByText.current.get(text);
+    // An unhandled code stays unrecorded, so that it is handled once scanning resumes.
+    if (lastSeenAt === undefined && !isAccepting.current) return;
+    lastSeenAtByText.current.set(text, Date.now());
+    const isNew = lastSeenAt === undefined || Date.now() - lastSeenAt >= RESCAN_DELAY_MS;
+    if (isNew && isAccepting.current) handleNewCode(text);
   }
 
   return { state, handleScan, openRoom, resumeScanning: () => updateState({ status: 'scanning' }) };
