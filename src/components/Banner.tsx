@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFontScale } from '@/hooks/useFontScale';
 import type { IconName } from '@/theme/icons';
-import { colors, radii, type Tone, tones } from '@/theme/theme';
+import { colors, layout, radii, type Tone, tones } from '@/theme/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -34,7 +34,7 @@ const DEFAULT_ICONS: Record<BannerProps['tone'], IconName> = {
   error: 'alert-circle-outline',
 };
 
-/** A lone action stands beside the text, unless that leaves the text less width than this. */
+/** On a phone, a lone action stands beside the text, unless that leaves the text less width than this. */
 const MIN_TEXT_WIDTH = 130;
 
 /** A result or problem that leaves the screen usable. Screen readers announce it. */
@@ -49,7 +49,9 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const fontScale = useFontScale();
-  const textBasis = onDismiss || actions.length > 1 ? '100%' : MIN_TEXT_WIDTH * fontScale;
+  const isWide = useWindowDimensions().width >= layout.maxContentWidth;
+  const controlCount = actions.length + (onDismiss ? 1 : 0);
+  const textBasis = isWide || controlCount === 1 ? MIN_TEXT_WIDTH * fontScale : '100%';
   useAnnouncement(message ? `${title}. ${message}` : title);
 
   return (
@@ -57,12 +59,8 @@ export function Banner({
       <View style={styles.icon}>
         {isBusy ? <Spinner /> : <Icon name={icon} color={tones[tone].foreground} />}
       </View>
-      <View style={styles.body}>
-        <View
-          accessible
-          role="alert"
-          style={[styles.texts, onDismiss && styles.dismissibleTexts, { flexBasis: textBasis }]}
-        >
+      <View style={[styles.body, onDismiss && styles.dismissibleBody]}>
+        <View accessible role="alert" style={[styles.texts, { flexBasis: textBasis }]}>
           <Text variant="bodyStrong">{title}</Text>
           {message ? (
             <Text variant="caption" color="bodyText">
@@ -106,16 +104,15 @@ const styles = StyleSheet.create({
   },
   error: { borderColor: colors.errorBorder, backgroundColor: colors.errorTint },
   icon: { paddingTop: 10 },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  dismissibleBody: { paddingRight: 30 },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 11 },
-  dismissibleTexts: { paddingRight: 28 },
+
   // Wrapped actions line up with the text and close the gap that their touch targets leave.
   actions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
     marginLeft: -6,
-    columnGap: 8,
+    columnGap: 6,
     marginTop: -8,
   },
   dismiss: { position: 'absolute', top: 0, right: 0 },

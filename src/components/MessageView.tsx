@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -20,15 +20,21 @@ interface MessageProps {
   details?: ReactNode;
 }
 
+/** A phone in landscape has room for the words only. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 480;
+
 /** An empty or error state, centred in the available space. */
 export function Message({ icon, tone, title, message, details }: MessageProps): ReactElement {
   useAnnouncement(title);
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   const iconSize = useIsShortWindow() ? 56 : 80;
   return (
     <View style={styles.message}>
-      <View style={styles.icon}>
-        {typeof icon === 'string' ? <IconChip icon={icon} tone={tone} size={iconSize} /> : icon}
-      </View>
+      {hasIcon && (
+        <View style={styles.icon}>
+          {typeof icon === 'string' ? <IconChip icon={icon} tone={tone} size={iconSize} /> : icon}
+        </View>
+      )}
       <Text variant="title" role="heading" isCentered>
         {title}
       </Text>

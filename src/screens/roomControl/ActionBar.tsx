@@ -137,6 +137,6 @@ const styles = StyleSheet.create({
   label: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
   offline: { alignItems: 'center', paddingRight: 6 },
   offlineTitle: { flexGrow: 1 },
-  toggles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: TOGGLE_GAP },
-  power: { backgroundColor: colors.primary, borderColor: colors.primary },
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: TOGGLE_GAP },
+  power: { flexGrow: 1, backgroundColor: colors.primary, borderColor: colors.primary },
 });

@@ -33,7 +33,8 @@ export function useRoomLayout(): RoomLayout {
   const width = Math.min(window.width - insets.left - insets.right, layout.maxGridWidth);
 
   const gridWidth = width - 2 * layout.screenMargin;
-  const minTileWidth = (width < TABLET_WIDTH ? MIN_TILE_WIDTH : MIN_TABLET_TILE_WIDTH) * fontScale;
+  const isTablet = Math.min(width, window.height) >= TABLET_WIDTH;
+  const minTileWidth = (isTablet ? MIN_TABLET_TILE_WIDTH : MIN_TILE_WIDTH) * fontScale;
   const tileColumnCount = Math.max(
     Math.floor((gridWidth + layout.gap) / (minTileWidth + layout.gap)),
     1,
