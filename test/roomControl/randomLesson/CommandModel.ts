@@ -11,6 +11,7 @@ export class CommandModel {
   readonly outOfScopeCommands = [];
   /** Executed commands whose tap had been executed already, or had ended. */
   readonly repeatedCommands = [];
+  readonly noticeTapCounts = { Retry: 0, Undo: 0 };
 
   private openPermits: Permit[] = [];
   /** The permits of the taps whose result the notice can show. */
@@ -18,7 +19,11 @@ export class CommandModel {
   private checkedCommandCount = 0;
   private isIdle = true;
 
-  constructor(private readonly pupilIds: string[]) {}
+  constructor(
+    private readonly pupilIds: string[],
+    private readonly server,
+    private readonly transport,
+  ) {}
 
   toggleSelection(computerId: string) {
     if (!this.selectedIds.delete(computerId)) this.selectedIds.add(computerId);
@@ -42,18 +47,21 @@ export class CommandModel {
   }
 
   /** Retry and Undo stay within the targets of the tap that they belong to. */
-  permitForNotice() {
+  permitForNotice(buttonName: string) {
+    this.noticeTapCounts[buttonName]++;
     this.openPermits.push(...this.noticePermits);
   }
 
-  /** `isIdle`: no request is in flight, so no earlier tap can cause another command. */
-  checkCommands(executedCommands, isIdle: boolean) {
+  /** Matches the commands executed since the last call against the permits. */
+  checkCommands() {
+    const { executedCommands } = this.server;
     for (const command of executedCommands.slice(this.checkedCommandCount)) {
       this.consumePermit(command);
     }
     this.checkedCommandCount = executedCommands.length;
-    this.isIdle = isIdle;
-    if (isIdle) this.openPermits = [];
+    // With no request in flight, no earlier tap can cause another command.
+    this.isIdle = this.transport.pendingRequestCount === 0;
+    if (this.isIdle) this.openPermits = [];
   }
 
   private consumePermit(command) {

@@ -39,20 +39,18 @@ async function runLesson(steps) {
     room: createLab({ 'PC 04': { online: false }, 'PC 05': { mac: null } }, PUPIL_IDS.length),
     lockDelayMs: 800,
   });
-  const model = new CommandModel(PUPIL_IDS);
-  const checkCommands = () =>
-    model.checkCommands(server.executedCommands, device.transport.pendingRequestCount === 0);
+  const model = new CommandModel(PUPIL_IDS, server, device.transport);
   const displayedStates = [];
   const serverStates = [];
 
   for (const [index, runStep] of steps.entries()) {
     await runStep({ server, model });
-    checkCommands();
+    model.checkCommands();
     if ((index + 1) % STEPS_PER_COMPARISON > 0) continue;
 
     server.resetFaults();
     await advanceTime(SETTLING_DURATION_MS);
-    checkCommands();
+    model.checkCommands();
     displayedStates.push(readDisplayedState());
     serverStates.push(readServerState(server));
   }
@@ -67,6 +65,8 @@ test(
     const { server, model, displayedStates, serverStates } = await runLesson(steps);
 
     expect(server.executedCommands.length).toBeGreaterThan(STEP_COUNT / 4);
+    expect(model.noticeTapCounts.Retry).toBeGreaterThan(10);
+    expect(model.noticeTapCounts.Undo).toBeGreaterThan(10);
     expect(model.outOfScopeCommands).toEqual([]);
     expect(model.repeatedCommands).toEqual([]);
     expect(displayedStates).toEqual(serverStates);

@@ -9,7 +9,13 @@ import {
   pressElement,
   pressToggle,
 } from '../../helpers/interactions';
-import { choosePowerAction, choosePreset, rebootComputer } from '../../helpers/roomControl';
+import {
+  choosePowerAction,
+  choosePreset,
+  POLL_INTERVAL_MS,
+  rebootComputer,
+  REQUEST_TIMEOUT_MS,
+} from '../../helpers/roomControl';
 import { setAppState } from '../../helpers/system';
 import { advanceTime } from '../../helpers/time';
 
@@ -61,7 +67,7 @@ async function acceptOpenConfirmation() {
 
 async function pressNoticeButton(model, name: string) {
   if (!hasButton(name)) return;
-  model.permitForNotice();
+  model.permitForNotice(name);
   await pressButton(name);
   await acceptOpenConfirmation();
 }
@@ -73,7 +79,7 @@ function defineStep(weight: number, parameter, runStep) {
 
 const noParameter = fc.constant(null);
 
-const USER_STEPS = [
+const COMMAND_STEPS = [
   defineStep(10, lock, ({ model }, { lock, name }) => {
     model.permitForScope([lock]);
     return pressToggle(name);
@@ -92,6 +98,9 @@ const USER_STEPS = [
     await choosePowerAction(name);
     await acceptOpenConfirmation();
   }),
+];
+
+const OTHER_USER_STEPS = [
   defineStep(6, computerId, ({ model }, id) => {
     model.toggleSelection(id);
     return pressElement(getTile(id));
@@ -137,7 +146,23 @@ const ENVIRONMENT_STEPS = [
   }),
 ];
 
+/** Independent steps rarely form this sequence, so Retry would remain almost untested. */
+const RETRY_STEP = defineStep(
+  8,
+  fc.tuple(faults, fc.oneof(...COMMAND_STEPS), fc.boolean()),
+  async (context, [fault, runCommandStep, isFaultResolved]) => {
+    const { server, model } = context;
+    server.resetFaults();
+    server.setFaults({ ...fault, onlyCalls: ['locks', 'power'] });
+    await runCommandStep(context);
+    await advanceTime(REQUEST_TIMEOUT_MS + POLL_INTERVAL_MS);
+    model.checkCommands();
+    if (isFaultResolved) server.resetFaults();
+    await pressNoticeButton(model, 'Retry');
+  },
+);
+
 export function generateSteps(seed: number, stepCount: number) {
-  const step = fc.oneof(...USER_STEPS, ...ENVIRONMENT_STEPS);
+  const step = fc.oneof(...COMMAND_STEPS, ...OTHER_USER_STEPS, ...ENVIRONMENT_STEPS, RETRY_STEP);
   return fc.sample(step, { seed, numRuns: stepCount, unbiased: true });
 }
