@@ -6,7 +6,8 @@ import { type Browser, chromium } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
 function findChromium(): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
     .find((path) => existsSync(path));

@@ -25,6 +25,8 @@ export interface PreviewOptions {
   /** The heights of the status bar and the home indicator. */
   insets?: { top: number; bottom: number };
   exportDirectory?: string;
+  /** Keeps the browser's own timers, so that `page.clock` cannot skip time. */
+  hasRealClock?: boolean;
 }
 
 export interface PreviewSession {
@@ -48,14 +50,15 @@ type EditorField = 'label' | 'address' | 'username' | 'password';
 /** Opens the exported preview with empty storage. Its requests are answered in this process. */
 export async function openPreviewSession(
   browser: Browser,
-  {
+  options: PreviewOptions,
+): Promise<PreviewSession> {
+  const {
     server,
     language,
     viewport,
     insets,
     exportDirectory = DEFAULT_EXPORT_DIRECTORY,
-  }: PreviewOptions,
-): Promise<PreviewSession> {
+  } = options;
   const certificate = { fingerprint: randomBytes(32).toString('hex'), isTrusted: true };
   const problems: string[] = [];
 
@@ -88,7 +91,7 @@ export async function openPreviewSession(
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
-  await page.clock.install({ time: new Date().setHours(10, 15) });
+  if (!options.hasRealClock) await page.clock.install({ time: new Date().setHours(10, 15) });
   await page.goto(PREVIEW_ORIGIN);
 
   const t = await createInstance().init({
