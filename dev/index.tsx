@@ -12,9 +12,16 @@ import { browserScanner } from './standIns/browserScanner';
 import { browserSecretStore } from './standIns/browserSecretStore';
 import { createPreviewTransport } from './standIns/previewTransport';
 
+/** `?unreadableDatabase` in the preview's URL shows the startup error screen. */
+const openBrowserDatabase: Services['openDatabase'] = () =>
+  new URLSearchParams(location.search).has('unreadableDatabase')
+    ? Promise.reject(new Error('The URL has the parameter unreadableDatabase'))
+    : deviceServices.openDatabase();
+
 function createBrowserServices(): Services {
   return {
     ...deviceServices,
+    openDatabase: openBrowserDatabase,
     transport: createPreviewTransport(`http://${location.hostname}:${HTTP_PORT}`),
     secretStore: browserSecretStore,
     scanner: browserScanner,

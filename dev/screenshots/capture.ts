@@ -9,6 +9,7 @@ import { launchChromium } from '../launchChromium';
 import type { Flow } from './flow';
 import * as connectionFlows from './flows/connections';
 import * as lessonFlows from './flows/lesson';
+import * as roomCodeFlows from './flows/roomCodes';
 import * as roomControlFlows from './flows/roomControl';
 import * as roomPickerFlows from './flows/roomPicker';
 import { openPreviewSession } from './previewSession';
@@ -22,6 +23,7 @@ const FLOWS: Record<string, Flow> = {
   ...roomPickerFlows,
   ...roomControlFlows,
   ...lessonFlows,
+  ...roomCodeFlows,
 };
 
 const DEVICES = {

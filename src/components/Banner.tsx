@@ -111,6 +111,8 @@ const styles = StyleSheet.create({
   // Wrapped actions line up with the text and close the gap that their touch targets leave.
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
     marginLeft: -6,
     columnGap: 6,
     marginTop: -8,

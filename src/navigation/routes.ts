@@ -6,17 +6,12 @@ import type {
 
 import type { ApiError } from '@/domain/apiResult';
 import type { Room } from '@/domain/room';
-import type { ServerAddress } from '@/domain/serverAddress';
-
-/** A room whose code names a server that is not saved yet. */
-export interface ScannedRoom {
-  address: ServerAddress;
-  serverRoomId: string;
-}
+import type { RoomReference } from '@/domain/roomQrPayload';
 
 export type RouteParams = {
   Connections: undefined;
-  ConnectionEditor: { connectionId?: string; scannedRoom?: ScannedRoom };
+  /** `scannedRoom` comes from a code whose server is not saved yet. */
+  ConnectionEditor: { connectionId?: string; scannedRoom?: RoomReference };
   /** `scanError` says why a scanned room did not open. */
   RoomPicker: { connectionId: string; scanError?: ApiError };
   RoomControl: { connectionId: string; room: Room };

@@ -1,5 +1,6 @@
 import { VIEWER_ACCOUNT } from '../../fakeServer/accounts';
 import type { FlowContext } from '../flow';
+import { PREVIEW_ORIGIN } from '../previewSession';
 
 const LONG_LABEL = 'Berufsbildungszentrum Nord Verwaltung';
 
@@ -88,4 +89,9 @@ export async function blockConnection(context: FlowContext): Promise<void> {
   await captureScreen('editor-sign-in-refused', t('editor.introduction'));
   await pressButton(t('common.back'));
   await captureScreen('blocked-sign-in', t('connections.chooseAnother'));
+}
+
+export async function failStartup({ t, page, captureScreen }: FlowContext): Promise<void> {
+  await page.goto(`${PREVIEW_ORIGIN}/?unreadableDatabase`);
+  await captureScreen('startup-error', t('startup.unreadableData.title'));
 }
