@@ -45,21 +45,21 @@ export function ConnectionBlockView({ connection, error }: ConnectionBlockViewPr
       {...getErrorText(error)}
       details={
         isCertificateError(error) && (
-          <CertificateComparison
-            error={error}
-            savedFingerprint={connection.certificateFingerprint}
-          />
+          <>
+            <CertificateComparison
+              error={error}
+              savedFingerprint={connection.certificateFingerprint}
+            />
+            {/* The cause may be a captive portal or another network, and gone by now. */}
+            <SignInAgainButton connectionId={connectionId} block={error} />
+          </>
         )
       }
     >
-      {/* Also for a certificate error, which a captive portal or another network can cause. */}
-      {!needsCredentials && <SignInAgainButton connectionId={connectionId} block={error} />}
-      {(needsCredentials || isCertificateError(error)) && (
-        <Button
-          variant={needsCredentials ? 'primary' : 'secondary'}
-          label={t('connections.edit')}
-          onPress={openEditor}
-        />
+      {needsCredentials || isCertificateError(error) ? (
+        <Button label={t('connections.edit')} onPress={openEditor} />
+      ) : (
+        <SignInAgainButton connectionId={connectionId} block={error} />
       )}
       <Button
         variant="secondary"
@@ -104,6 +104,7 @@ function SignInAgainButton({ connectionId, block }: SignInAgainButtonProps): Rea
       {!isOnline && <Banner tone="error" icon="wifi-off" title={t('errors.offline.title')} />}
       {isOnline && error && <Banner tone="error" {...describeFailure(error)} />}
       <Button
+        variant={isCertificateError(block) ? 'link' : 'primary'}
         label={t('connections.signInAgain')}
         disabled={!isOnline}
         isBusy={isSigningIn}
