@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { launchInEditor, readTable, submitConnectionForm } from '../helpers/connections';
 import { setOnline } from '../helpers/interactions';
@@ -67,4 +68,31 @@ test('without a network the editor says so and sends nothing', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^No network/);
   expect(server.requests).toEqual([]);
+});
+
+describe('a refusal', () => {
+  async function emitKeyboardEvent(eventName: 'keyboardDidShow' | 'keyboardDidHide') {
+    await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates: {} }));
+  }
+
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
+  test('leaves its space to the form while the keyboard is open', async () => {
+    await launchInEditor();
+    await submitConnectionForm({ password: 'wrong' });
+
+    await emitKeyboardEvent('keyboardDidShow');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  test('shows again when the keyboard closes', async () => {
+    await launchInEditor();
+    await submitConnectionForm({ password: 'wrong' });
+    await emitKeyboardEvent('keyboardDidShow');
+
+    await emitKeyboardEvent('keyboardDidHide');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Sign-in refused/);
+  });
 });

@@ -23,6 +23,7 @@ import { TrustSheet } from './TrustSheet';
 import { useConnectionForm } from './useConnectionForm';
 import { useConnectionSave } from './useConnectionSave';
 import { useFieldScroll } from './useFieldScroll';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export function ConnectionEditorScreen({
   navigation,
@@ -36,6 +37,7 @@ export function ConnectionEditorScreen({
   const block = useConnectionBlock(connectionId);
   const scrollView = useRef<ScrollView>(null);
   const scroll = useFieldScroll(scrollView);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isSaved = useRef(false);
 
   const isPasswordUnusable = block && (block.kind === 'missingSecret' || isCertificateError(block));
@@ -105,10 +107,11 @@ export function ConnectionEditorScreen({
       </ScrollView>
 
       <ScreenFooter>
-        {saveState.status === 'refused' && (
+        {/* On a small phone, a banner above the keyboard would leave no space for the form. */}
+        {!isKeyboardVisible && saveState.status === 'refused' && (
           <Banner tone="error" {...getErrorText(saveState.error)} />
         )}
-        {saveState.status === 'storageFailure' && <StorageFailureBanner />}
+        {!isKeyboardVisible && saveState.status === 'storageFailure' && <StorageFailureBanner />}
         <Button
           label={t(isSaving ? 'editor.saving' : 'editor.save')}
           isBusy={isSaving}
