@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApiError } from '@/domain/apiResult';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useErrorText } from '@/hooks/useErrorText';
 import { getErrorIcon } from '@/theme/icons';
 
 import { Banner } from './Banner';
@@ -13,16 +14,17 @@ interface StaleDataBannerProps {
   onRetry(): void;
 }
 
-/** Says why the data on screen could not be refreshed, and how old it is. */
+/** Says why the data on screen could not be refreshed, how old it is and what to do. */
 export function StaleDataBanner({ error, fetchedAt, onRetry }: StaleDataBannerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
+  const { title, message } = useErrorText()(error);
   return (
     <Banner
       tone="error"
       icon={getErrorIcon(error)}
-      title={t(`errors.${error.kind}.title`)}
-      message={t('common.lastUpdated', { time: formatDateTime(fetchedAt) })}
+      title={title}
+      message={`${t('common.lastUpdated', { time: formatDateTime(fetchedAt) })}\n${message}`}
       actions={error.kind === 'offline' ? [] : [{ label: t('common.retry'), onPress: onRetry }]}
     />
   );

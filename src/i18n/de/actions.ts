@@ -118,8 +118,8 @@ export const power: typeof en.power = {
     done: 'Heruntergefahren',
     progress: 'Fährt herunter',
   },
-  skipped: '{{count}} übersprungen: keine MAC-Adresse',
-  alreadyOn: '{{count}} bereits an',
+  skipped: '{{count}}\u00a0übersprungen: keine MAC-Adresse',
+  alreadyOn: '{{count}}\u00a0bereits an',
 };
 
 export const batches: typeof en.batches = {

@@ -116,8 +116,8 @@ export const power = {
     done: 'Shut down',
     progress: 'Shutting down',
   },
-  skipped: '{{count}} skipped: no MAC address',
-  alreadyOn: '{{count}} already on',
+  skipped: '{{count}}\u00a0skipped: no MAC address',
+  alreadyOn: '{{count}}\u00a0already on',
 };
 
 export const batches = {

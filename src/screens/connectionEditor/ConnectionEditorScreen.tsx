@@ -36,7 +36,7 @@ export function ConnectionEditorScreen({
   const original = useConnection(connectionId) ?? null;
   const block = useConnectionBlock(connectionId);
   const scrollView = useRef<ScrollView>(null);
-  const scroll = useFieldScroll(scrollView);
+  const scroll = useFieldScroll(scrollView, block ? 'password' : null);
   const isKeyboardVisible = useIsKeyboardVisible();
   const isSaved = useRef(false);
 

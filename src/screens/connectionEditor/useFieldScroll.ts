@@ -10,10 +10,13 @@ export interface FieldScroll {
 const MARGIN_BELOW_FIELD = 12;
 
 /** Keeps the focused field and its error visible when the keyboard or a banner shrinks the form. */
-export function useFieldScroll(scrollView: RefObject<ScrollView | null>): FieldScroll {
+export function useFieldScroll(
+  scrollView: RefObject<ScrollView | null>,
+  initialName: string | null,
+): FieldScroll {
   const fieldBottoms = useRef(new Map<string, number>());
   const viewportHeight = useRef(0);
-  const focusedName = useRef<string>(null);
+  const focusedName = useRef(initialName);
 
   function scrollToFocusedField(): void {
     const bottom = fieldBottoms.current.get(focusedName.current ?? '');

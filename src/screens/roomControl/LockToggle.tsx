@@ -62,7 +62,7 @@ export const LockToggle = memo(function LockToggle({
   const icon = LOCK_ICONS[lock][lockedCount > 0 ? 'on' : 'off'];
 
   function toggleLock(): void {
-    playSelectionHaptic();
+    if (!isPending) playSelectionHaptic();
     control.toggleLock(lock);
   }
 
