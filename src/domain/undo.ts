@@ -34,8 +34,8 @@ export function createUndoCommands(batch: Batch, tracking: Tracking): Command[] 
 }
 
 /**
- * Stops tracking the locks of `batch` that are not on. Otherwise a
- * computer that was off would be flagged for a lock that the user has taken back.
+ * Stops tracking the locks of `batch` that are not on. Otherwise a computer that was off would be
+ * flagged for a lock that the user has taken back.
  */
 export function removeUndoneLocks(
   batch: Batch,

@@ -112,10 +112,12 @@ export function createSession(options: SessionOptions): Session {
     return `Bearer ${currentToken}`;
   }
 
-  signedInHttp.interceptors.request.use(async (config) => {
-    config.headers.setAuthorization(await getAuthorization());
-    return config;
-  });
+  /** With a token at hand nothing is awaited, so the request leaves before React renders the tap. */
+  async function sendSignedIn<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
+    signedInHttp.defaults.headers.Authorization =
+      token && !blockingError ? `Bearer ${token}` : await getAuthorization();
+    return sendRequest();
+  }
 
   signedInHttp.interceptors.response.use(async (response) => {
     if (response.status !== 401) return response;
@@ -129,10 +131,10 @@ export function createSession(options: SessionOptions): Session {
 
   return {
     signIn: () => runRequest(renewToken().then(() => setBlockingError(null))),
-    fetchRooms: () => runRequest(requestRooms(signedInHttp)),
+    fetchRooms: () => runRequest(sendSignedIn(() => requestRooms(signedInHttp))),
     fetchComputers: (serverRoomId, signal) =>
-      runRequest(requestComputers(signedInHttp, serverRoomId, signal)),
+      runRequest(sendSignedIn(() => requestComputers(signedInHttp, serverRoomId, signal))),
     sendCommand: (serverRoomId, command) =>
-      runRequest(requestCommand(signedInHttp, serverRoomId, command)),
+      runRequest(sendSignedIn(() => requestCommand(signedInHttp, serverRoomId, command))),
   };
 }
