@@ -3,8 +3,8 @@ import type { Computer, LockState } from './computer';
 import { toLockState } from './lockState';
 
 /** One poll interval: the follow-up polls end before it, so the next regular poll decides. */
-export const LOCK_CONFIRMATION_TIMEOUT_MS = 10_000;
-export const POWER_CONFIRMATION_TIMEOUT_MS = 120_000;
+const LOCK_CONFIRMATION_TIMEOUT_MS = 10_000;
+const POWER_CONFIRMATION_TIMEOUT_MS = 120_000;
 
 /**
  * sending → accepted → confirmed is the normal course. `rejected`: the server named the computer

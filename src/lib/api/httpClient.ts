@@ -6,7 +6,7 @@ import type { HttpTransport } from '@/lib/device/httpTransport';
 
 import { ApiException } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_RESPONSE_BYTES = 5 * 1024 * 1024;
 
 export interface Endpoint extends ServerAddress {

@@ -3,8 +3,8 @@ import * as z from 'zod/mini';
 import { type Computer, LOCK_KINDS, type LockState } from '@/domain/computer';
 import type { Room } from '@/domain/room';
 
-export const MAX_ROOM_COUNT = 2000;
-export const MAX_COMPUTER_COUNT = 1000;
+const MAX_ROOM_COUNT = 2000;
+const MAX_COMPUTER_COUNT = 1000;
 
 const id = z.string().check(z.minLength(1));
 

@@ -16,7 +16,7 @@ function flushPromises() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-function subscribe(initialState) {
+function subscribeToMonitor(initialState) {
   jest.mocked(getNetworkStateAsync).mockResolvedValue(initialState);
   unsubscribe = deviceNetworkMonitor.subscribe(listener);
 }
@@ -39,7 +39,7 @@ test.each([
   [{}, true],
   [{ isConnected: false }, false],
 ])('for the state %j, isOnline is %s', async (state, isOnline) => {
-  subscribe(state);
+  subscribeToMonitor(state);
 
   await flushPromises();
 
@@ -47,7 +47,7 @@ test.each([
 });
 
 test('a change is reported', async () => {
-  subscribe({ isConnected: true });
+  subscribeToMonitor({ isConnected: true });
   await flushPromises();
 
   emitChange({ isConnected: false });
@@ -56,7 +56,7 @@ test('a change is reported', async () => {
 });
 
 test('a read that started before a change does not overwrite it', async () => {
-  subscribe({ isConnected: false });
+  subscribeToMonitor({ isConnected: false });
 
   emitChange({ isConnected: true });
   await flushPromises();
@@ -66,7 +66,7 @@ test('a read that started before a change does not overwrite it', async () => {
 
 test('a failed read counts as online', async () => {
   jest.mocked(getNetworkStateAsync).mockRejectedValueOnce(new Error('Unable to access network'));
-  subscribe({ isConnected: false });
+  subscribeToMonitor({ isConnected: false });
 
   await flushPromises();
 
@@ -74,7 +74,7 @@ test('a failed read counts as online', async () => {
 });
 
 test('the state is read again when the app returns to the foreground', async () => {
-  subscribe({ isConnected: false });
+  subscribeToMonitor({ isConnected: false });
   await flushPromises();
   jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
 
@@ -85,7 +85,7 @@ test('the state is read again when the app returns to the foreground', async () 
 });
 
 test('unsubscribing removes both native listeners', () => {
-  subscribe({});
+  subscribeToMonitor({});
 
   unsubscribe();
 

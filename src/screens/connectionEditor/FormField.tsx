@@ -1,14 +1,15 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
 import type { ConnectionFormValues, FormProblem } from '@/domain/connectionForm';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { IconName } from '@/theme/icons';
-import { colors, layout, radii, typography } from '@/theme/theme';
+import { colors, radii } from '@/theme/theme';
 
 import type { ConnectionForm } from './useConnectionForm';
 import type { FieldScroll } from './useFieldScroll';
@@ -54,7 +55,7 @@ export function FormField({
         style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >
         <Icon name={icon} size={20} color={isFocused ? 'accent' : 'secondaryText'} />
-        <TextInput
+        <TextField
           ref={ref}
           aria-label={label}
           accessibilityHint={note}
@@ -68,16 +69,8 @@ export function FormField({
             setIsFocused(false);
             onBlur();
           }}
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
           returnKeyType="next"
           submitBehavior="submit"
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={layout.maxFontScale}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.selectedBorder}
-          style={styles.input}
           {...inputProps}
         />
         {trailing}
@@ -107,14 +100,4 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.selectedBorder },
   invalid: { borderColor: colors.error },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    minHeight: 52,
-    color: colors.text,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.heading.fontSize,
-  },
 });

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { AppShortcuts } from '@/components/AppShortcuts';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { MessageView } from '@/components/MessageView';
 import { Screen, ScreenFooter } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -25,18 +25,7 @@ export function ConnectionsScreen({ navigation }: ScreenProps<'Connections'>): R
   return (
     <Screen hasGlow>
       <ScreenHeader title="Raumpult" leading={null}>
-        {connections.length > 0 && (
-          <IconButton
-            icon="history"
-            label={t('log.title')}
-            onPress={() => navigation.navigate('ActivityLog')}
-          />
-        )}
-        <IconButton
-          icon="cog-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <AppShortcuts />
       </ScreenHeader>
 
       {connections.length === 0 ? (

@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     borderRadius: radii.tile,
     borderWidth: 1,
+    borderStyle: 'solid',
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },

@@ -119,6 +119,7 @@ export const toggleStyle: ViewStyle = {
   paddingVertical: 7,
   borderRadius: radii.card,
   borderWidth: 1,
+  borderStyle: 'solid',
 };
 
 const styles = StyleSheet.create({

@@ -1,8 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { AppShortcuts } from '@/components/AppShortcuts';
 import { ConnectionBlockView } from '@/components/ConnectionBlockView';
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useConnection, useConnectionBlock, useIsOnline, useStores } from '@/hooks/useAppContext';
@@ -18,7 +17,6 @@ export function RoomPickerScreen({
   route,
 }: ScreenProps<'RoomPicker'>): ReactElement | null {
   const { connectionId, scanError } = route.params;
-  const { t } = useTranslation();
   const { rooms, connections } = useStores();
   const connection = useConnection(connectionId);
   const block = useConnectionBlock(connectionId);
@@ -42,16 +40,7 @@ export function RoomPickerScreen({
       <ScreenHeader
         leading={<ConnectionPill connection={connection} onPress={() => setIsSwitching(true)} />}
       >
-        <IconButton
-          icon="history"
-          label={t('log.title')}
-          onPress={() => navigation.navigate('ActivityLog')}
-        />
-        <IconButton
-          icon="cog-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <AppShortcuts />
       </ScreenHeader>
 
       {block ? (

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { colors, layout, radii, typography } from '@/theme/theme';
+import { TextField } from '@/components/TextField';
+import { colors, radii } from '@/theme/theme';
 
 interface RoomSearchFieldProps {
   query: string;
@@ -16,20 +17,13 @@ export function RoomSearchField({ query, onChangeQuery }: RoomSearchFieldProps):
   return (
     <View style={styles.field}>
       <Icon name="magnify" color="secondaryText" />
-      <TextInput
+      <TextField
         role="searchbox"
         aria-label={t('rooms.search')}
         placeholder={t('rooms.search')}
         value={query}
         onChangeText={onChangeQuery}
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="search"
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={layout.maxFontScale}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.selectedBorder}
-        style={styles.input}
       />
       {query !== '' && (
         <IconButton
@@ -53,15 +47,5 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     borderRadius: radii.pill,
     backgroundColor: colors.translucentControl,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    minHeight: 48,
-    color: colors.text,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.heading.fontSize,
   },
 });
