@@ -34,8 +34,9 @@ const DEFAULT_ICONS: Record<BannerProps['tone'], IconName> = {
   error: 'alert-circle-outline',
 };
 
-/** On a phone, a lone action stands beside the text, unless that leaves the text less width than this. */
+/** On a phone, a lone action stands beside a short text, unless that leaves the text less width than this. */
 const MIN_TEXT_WIDTH = 130;
+const MAX_COMPACT_MESSAGE_LENGTH = 70;
 
 /** A result or problem that leaves the screen usable. Screen readers announce it. */
 export function Banner({
@@ -51,7 +52,8 @@ export function Banner({
   const fontScale = useFontScale();
   const isWide = useWindowDimensions().width >= layout.maxContentWidth;
   const controlCount = actions.length + (onDismiss ? 1 : 0);
-  const textBasis = isWide || controlCount === 1 ? MIN_TEXT_WIDTH * fontScale : '100%';
+  const isCompact = controlCount === 1 && (message?.length ?? 0) <= MAX_COMPACT_MESSAGE_LENGTH;
+  const textBasis = isWide || isCompact ? MIN_TEXT_WIDTH * fontScale : '100%';
   useAnnouncement(message ? `${title}. ${message}` : title);
 
   return (

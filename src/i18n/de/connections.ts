@@ -29,7 +29,7 @@ export const connections: typeof en.connections = {
 };
 
 export const editor: typeof en.editor = {
-  introduction: 'Melden Sie sich mit Ihrem Konto am Schulserver an.',
+  introduction: 'Melden Sie sich mit Ihrem Schulkonto an.',
   label: 'Bezeichnung',
   labelPlaceholder: 'Name Ihrer Schule',
   address: 'Serveradresse',

@@ -37,7 +37,7 @@ const STATE_COLORS: Record<
 /** Below this width the name uses the smaller type. */
 const NARROW_WIDTH = 76;
 /** The average character width of the state line, for deciding whether the count fits in it. */
-const STATE_CHARACTER_WIDTH = 6.2;
+const STATE_CHARACTER_WIDTH = 6.7;
 
 export const LockToggle = memo(function LockToggle({
   lock,

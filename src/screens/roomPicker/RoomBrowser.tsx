@@ -112,7 +112,7 @@ export function RoomBrowser({
             progressBackgroundColor={colors.control}
           />
         }
-        contentContainerStyle={[styles.list, hasRooms && styles.longList]}
+        contentContainerStyle={[styles.list, hasRooms && error && styles.listWithBanner]}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -140,8 +140,8 @@ export function RoomBrowser({
 const styles = StyleSheet.create({
   browser: { flex: 1 },
   // The bottom padding lets the content scroll clear of the overlay.
-  list: { flexGrow: 1, paddingHorizontal: layout.screenMargin, paddingBottom: 72 },
-  longList: { paddingBottom: 160 },
+  list: { flexGrow: 1, paddingHorizontal: layout.screenMargin, paddingBottom: 80 },
+  listWithBanner: { paddingBottom: 260 },
   header: { paddingTop: 12 },
   titleRow: {
     flexDirection: 'row',

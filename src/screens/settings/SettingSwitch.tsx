@@ -30,6 +30,7 @@ export function SettingSwitch({ name, icon, onChange }: SettingSwitchProps): Rea
         <View style={styles.indicator} aria-hidden>
           <Switch
             value={value}
+            color={colors.text}
             thumbColor={colors.text}
             trackColor={{ false: colors.inputBorder, true: colors.primary }}
             ios_backgroundColor={colors.inputBorder}
