@@ -43,6 +43,15 @@ function createTransportAdapter(
     config.signal?.removeEventListener?.('abort', cancelRequest);
 
     if (result.kind !== 'response') throw new ApiException(result);
-    return { data: result.body, status: result.status, statusText: '', headers: {}, config };
+    const { body, status } = result;
+    // axios parses `data`; as with XMLHttpRequest, `request.responseText` keeps the text.
+    return {
+      data: body,
+      status,
+      statusText: '',
+      headers: {},
+      config,
+      request: { responseText: body },
+    };
   };
 }

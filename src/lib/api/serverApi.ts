@@ -29,13 +29,22 @@ export async function requestRooms(http: AxiosInstance): Promise<Room[]> {
   return parseResponse(await http.get('/api/v1/rooms'), roomsResponseSchema).rooms;
 }
 
+/** Most polls repeat the previous response, and validating it is most of their cost. */
+const lastPolls = new WeakMap<AxiosInstance, { responseText: string; computers: Computer[] }>();
+
 export async function requestComputers(
   http: AxiosInstance,
   serverRoomId: string,
   signal: AbortSignal,
 ): Promise<Computer[]> {
   const response = await http.get(`${getRoomPath(serverRoomId)}/computers`, { signal });
-  return parseResponse(response, computersResponseSchema).computers;
+  const { responseText } = response.request as { responseText: string };
+  const lastPoll = lastPolls.get(http);
+  if (response.status === 200 && lastPoll?.responseText === responseText) return lastPoll.computers;
+
+  const { computers } = parseResponse(response, computersResponseSchema);
+  lastPolls.set(http, { responseText, computers });
+  return computers;
 }
 
 /** Resolves to the ids of the computers that failed. */
