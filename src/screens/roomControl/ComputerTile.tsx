@@ -9,7 +9,7 @@ import type { Computer } from '@/domain/computer';
 import type { TileLabel } from '@/domain/tileLabels';
 import { getTrackedActions, type TrackedActions } from '@/domain/tracking';
 import { playSelectionHaptic } from '@/lib/device/haptics';
-import { colors, layout, radii } from '@/theme/theme';
+import { type ColorName, colors, layout, radii } from '@/theme/theme';
 
 import { describeTile } from './describeTile';
 import { useRoomControl, useRoomState } from './roomContext';
@@ -28,11 +28,12 @@ export const ComputerTile = memo(function ComputerTile(
   props: ComputerTileProps,
 ): ReactElement | null {
   const { computerId } = props;
-  // A room command changes every tile. Deferring that lets the request and the toggle go first.
-  const computer = useDeferredValue(useRoomState(({ computers }) => computers.get(computerId)));
-  const actions = useDeferredValue(
-    useRoomState(({ tracking }) => getTrackedActions(tracking, computerId)),
-  );
+  const computer = useRoomState(({ computers }) => computers.get(computerId));
+  const latestActions = useRoomState(({ tracking }) => getTrackedActions(tracking, computerId));
+  // A room command marks every tile as pending. Deferring that keeps the tap's own frame free for
+  // the toggle, while a state from the server shows at once.
+  const deferredActions = useDeferredValue(latestActions);
+  const actions = useDeferredValue(computer) === computer ? deferredActions : latestActions;
   const isSelected = useRoomState(({ selectedIds }) => selectedIds.has(computerId));
 
   if (!computer) return null;
@@ -102,18 +103,34 @@ const TileView = memo(function TileView({
           <View style={computer.online ? styles.onlineDot : styles.offlineDot} />
         )}
       </View>
-      <View style={styles.row}>
-        {computer.isTeacher && <Icon name="school-outline" size={14} color="accent" />}
-        <Text variant="small" color={tile.statusColor} numberOfLines={1} style={styles.text}>
-          {tile.status}
-        </Text>
-      </View>
+      <StatusLine isTeacher={computer.isTeacher} status={tile.status} color={tile.statusColor} />
       <View style={styles.icons}>
         {tile.icons.map(({ name, color }) => (
           <Icon key={name} name={name} size={iconSize} color={color} />
         ))}
       </View>
     </Touchable>
+  );
+});
+
+interface StatusLineProps {
+  isTeacher: boolean;
+  status: string;
+  color: ColorName;
+}
+
+const StatusLine = memo(function StatusLine({
+  isTeacher,
+  status,
+  color,
+}: StatusLineProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {isTeacher && <Icon name="school-outline" size={14} color="accent" />}
+      <Text variant="small" color={color} numberOfLines={1} style={styles.text}>
+        {status}
+      </Text>
+    </View>
   );
 });
 
