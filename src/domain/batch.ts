@@ -52,8 +52,8 @@ const SEVERITY: Record<TargetOutcome, number> = {
   failed: 4,
 };
 
-export function hasChannel(batch: Batch, channel: Channel): boolean {
-  return batch.commands.some(({ action }) => getChannel(action) === channel);
+export function isBatchSending(batch: Batch, sendingChannels: readonly Channel[]): boolean {
+  return batch.commands.some(({ action }) => sendingChannels.includes(getChannel(action)));
 }
 
 /** Derived from the tracked state, so a late confirmation or failure changes the report. */

@@ -54,3 +54,8 @@ export function useConnectionBlock(connectionId: string | undefined): ApiError |
 export function useConnectionRooms(connectionId: string): ConnectionRooms {
   return useStore(useStores().rooms, (state) => state.byConnectionId[connectionId] ?? NO_ROOMS);
 }
+
+/** Why displayed data is not current: a missing network outranks the last request's error. */
+export function useRefreshError(requestError: ApiError | null): ApiError | null {
+  return useIsOnline() ? requestError : { kind: 'offline' };
+}

@@ -5,6 +5,8 @@ import type { Connection } from '@/domain/connection';
 import { createSession, type Session } from '@/lib/api/session';
 import type { Services } from '@/lib/device/services';
 
+import { readStoredPassword } from './readStoredPassword';
+
 export interface SessionsState {
   /** By connection id: the error that stops the connection's requests. */
   blocks: Partial<Record<string, ApiError | null>>;
@@ -42,8 +44,7 @@ export function createSessionsStore({ transport, secretStore }: Services): Store
           endpoint: connection,
           initialToken,
           async readCredentials() {
-            // Android throws for an entry whose key was lost; only a new password helps then.
-            const password = await secretStore.readSecret(connection.secretKey).catch(() => null);
+            const password = await readStoredPassword(secretStore, connection);
             return password === null ? null : { username: connection.username, password };
           },
           onBlockChange(error) {

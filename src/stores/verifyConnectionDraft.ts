@@ -4,6 +4,8 @@ import type { ConnectionFields } from '@/domain/connectionForm';
 import { verifyCredentials } from '@/lib/api/session';
 import type { Services } from '@/lib/device/services';
 
+import { readStoredPassword } from './readStoredPassword';
+
 export interface ConnectionDraft extends ConnectionFields {
   /** The connection that is being edited. */
   original: Connection | null;
@@ -22,8 +24,7 @@ export async function verifyConnectionDraft(
   { original, address, username, password, acceptedFingerprint }: ConnectionDraft,
 ): Promise<ApiResult<VerifiedSignIn>> {
   const stored = original?.host === address.host && acceptedFingerprint === null ? original : null;
-  const effectivePassword =
-    password || (stored && (await secretStore.readSecret(stored.secretKey).catch(() => null)));
+  const effectivePassword = password || (stored && (await readStoredPassword(secretStore, stored)));
   if (!effectivePassword) return { ok: false, error: { kind: 'missingSecret' } };
 
   const credentials = { username, password: effectivePassword };

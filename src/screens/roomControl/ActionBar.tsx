@@ -17,7 +17,7 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { colors, layout, radii } from '@/theme/theme';
 
 import { LockToggle, toggleStyle } from './LockToggle';
-import { useRoomState, useScope } from './roomContext';
+import { useIsRoomLoaded, useRoomState, useScope } from './roomContext';
 import type { RoomSheet } from './sheets/RoomSheets';
 import { ACTION_BAR_MARGIN, ACTION_BAR_PADDING, TOGGLE_GAP, useRoomLayout } from './useRoomLayout';
 
@@ -26,7 +26,7 @@ export function ActionBar({ onOpenSheet }: { onOpenSheet(sheet: RoomSheet): void
   const { toggleWidth, maxActionBarHeight } = useRoomLayout();
   const scope = useScope();
   const isOnline = useIsOnline();
-  const isLoaded = useRoomState(({ fetchedAt }) => fetchedAt !== null);
+  const isLoaded = useIsRoomLoaded();
   const tracking = useRoomState((state) => state.tracking);
   const sendingChannels = useRoomState((state) => state.sendingChannels);
   const pendingChannels = useMemo(

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, type BannerAction } from '@/components/Banner';
-import { type Batch, hasChannel } from '@/domain/batch';
+import { type Batch, isBatchSending } from '@/domain/batch';
 import { createUndoCommands } from '@/domain/undo';
 import { useIsOnline } from '@/hooks/useAppContext';
 
@@ -79,9 +79,7 @@ function BatchNotice({ batch }: { batch: Batch }): ReactElement {
   const isOnline = useIsOnline();
   const report = useBatchReport(batch);
   const tracking = useRoomState((state) => state.tracking);
-  const isSending = useRoomState(({ sendingChannels }) =>
-    sendingChannels.some((channel) => hasChannel(batch, channel)),
-  );
+  const isSending = useRoomState(({ sendingChannels }) => isBatchSending(batch, sendingChannels));
   const canUndo = useMemo(() => createUndoCommands(batch, tracking).length > 0, [batch, tracking]);
   const { status } = report;
   const isTemporary = (status === 'done' || status === 'noEffect') && !batch.hasLogError;

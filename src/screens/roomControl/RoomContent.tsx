@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomOverlay } from '@/components/BottomOverlay';
 import { Button } from '@/components/Button';
 import { MessageView } from '@/components/MessageView';
-import type { ApiError } from '@/domain/apiResult';
-import { useIsOnline } from '@/hooks/useAppContext';
+import { useRefreshError } from '@/hooks/useAppContext';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useRootNavigation } from '@/navigation/routes';
 import { getErrorIcon } from '@/theme/icons';
@@ -14,7 +13,7 @@ import { getErrorIcon } from '@/theme/icons';
 import { ActionBar } from './ActionBar';
 import { ComputerGrid, ComputerGridSkeleton } from './ComputerGrid';
 import { ResultNotice } from './ResultNotice';
-import { useRoomControl, useRoomState } from './roomContext';
+import { useIsRoomLoaded, useRoomControl, useRoomState } from './roomContext';
 import { RoomSummary } from './RoomSummary';
 import { RoomWarning } from './RoomWarning';
 import type { RoomSheet } from './sheets/RoomSheets';
@@ -35,10 +34,9 @@ export function RoomContent({
   const getErrorText = useErrorText();
   const navigation = useRootNavigation();
   const control = useRoomControl();
-  const isLoaded = useRoomState(({ fetchedAt }) => fetchedAt !== null);
+  const isLoaded = useIsRoomLoaded();
   const isEmpty = useRoomState(({ tiles }) => tiles.length === 0);
-  const pollError = useRoomState((state) => state.pollError);
-  const error: ApiError | null = useIsOnline() ? pollError : { kind: 'offline' };
+  const error = useRefreshError(useRoomState((state) => state.pollError));
   const isRoomGone = error?.kind === 'roomNotFound';
 
   const backButton = (

@@ -10,7 +10,7 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { playSelectionHaptic } from '@/lib/device/haptics';
 import { layout } from '@/theme/theme';
 
-import { useRoomControl, useRoomState } from './roomContext';
+import { useIsRoomLoaded, useRoomControl, useRoomState } from './roomContext';
 
 /** In a narrower window an icon replaces the words of the second pill. */
 const MIN_WIDTH_FOR_WORDS = 360;
@@ -26,7 +26,7 @@ export function RoomSummary(): ReactElement {
   const { t } = useTranslation();
   const control = useRoomControl();
   const fitsOneLine = useUnscaledWidth() >= MIN_WIDTH_FOR_ONE_LINE;
-  const isLoaded = useRoomState(({ fetchedAt }) => fetchedAt !== null);
+  const isLoaded = useIsRoomLoaded();
   const hasSelection = useRoomState(({ selectedIds }) => selectedIds.size > 0);
 
   function toggleAll(): void {

@@ -19,6 +19,10 @@ export function useRoomState<Value>(selector: (state: RoomState) => Value): Valu
   return useStore(useRoomControl().store, selector);
 }
 
+export function useIsRoomLoaded(): boolean {
+  return useRoomState(({ fetchedAt }) => fetchedAt !== null);
+}
+
 export function useScope(): Scope {
   const computers = useRoomState((state) => state.computers);
   const selectedIds = useRoomState((state) => state.selectedIds);

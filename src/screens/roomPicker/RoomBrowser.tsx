@@ -12,7 +12,7 @@ import type { ApiError } from '@/domain/apiResult';
 import type { Connection } from '@/domain/connection';
 import type { Room } from '@/domain/room';
 import { createRoomSearch, groupRoomsByBuilding } from '@/domain/roomSearch';
-import { useConnectionRooms, useIsOnline, useStores } from '@/hooks/useAppContext';
+import { useConnectionRooms, useIsOnline, useRefreshError, useStores } from '@/hooks/useAppContext';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useRootNavigation } from '@/navigation/routes';
 import { colors, layout, radii } from '@/theme/theme';
@@ -43,7 +43,7 @@ export function RoomBrowser({
   const [query, setQuery] = useState('');
   const [isPulling, setIsPulling] = useState(false);
 
-  const error: ApiError | null = isOnline ? fetchError : { kind: 'offline' };
+  const error = useRefreshError(fetchError);
   const hasRooms = Boolean(list?.rooms.length);
   const searchRooms = useMemo(() => createRoomSearch(list?.rooms ?? []), [list]);
   const sections = useMemo(

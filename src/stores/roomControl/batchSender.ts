@@ -1,5 +1,5 @@
 import { getCommandOutcome } from '@/domain/actionLog';
-import { type Batch, hasChannel } from '@/domain/batch';
+import { type Batch, isBatchSending } from '@/domain/batch';
 import { type Command, getChannel } from '@/domain/command';
 import { trackRequest, trackResponse, type Tracking } from '@/domain/tracking';
 
@@ -47,19 +47,17 @@ export function createBatchSender(
     const response = await session.sendCommand(serverRoomId, command);
 
     poller.startFollowUps();
-    const isLastResponse = !store
-      .getState()
-      .sendingChannels.some((other) => other !== channel && hasChannel(batch, other));
+    const sendingChannels = store.getState().sendingChannels.filter((other) => other !== channel);
     // Requested before the state changes, so that rendering does not delay the confirmation.
-    if (isLastResponse) void poller.pollNow();
+    if (!isBatchSending(batch, sendingChannels)) void poller.pollNow();
 
-    store.setState(({ tracking, sendingChannels }) => ({
+    store.setState(({ tracking }) => ({
       tracking: trackResponse(tracking, command, {
         response,
         respondedAt: Date.now(),
         trackingBefore,
       }),
-      sendingChannels: sendingChannels.filter((other) => other !== channel),
+      sendingChannels,
     }));
 
     const outcome = getCommandOutcome(command, response);
@@ -105,8 +103,6 @@ export function createBatchSender(
       notice: { type: 'batch', batch: sentBatch },
     });
     await Promise.all(commands.map((command) => sendCommand(sentBatch, command, tracking)));
-    if (!store.getState().sendingChannels.some((channel) => hasChannel(batch, channel))) {
-      batchesInFlight.delete(batch.id);
-    }
+    if (!isBatchSending(batch, store.getState().sendingChannels)) batchesInFlight.delete(batch.id);
   };
 }

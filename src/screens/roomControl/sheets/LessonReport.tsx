@@ -9,7 +9,7 @@ import { Spinner } from '@/components/Spinner';
 import { StaleDataBanner } from '@/components/StaleDataBanner';
 import { Text } from '@/components/Text';
 import type { Batch } from '@/domain/batch';
-import { useIsOnline } from '@/hooks/useAppContext';
+import { useIsOnline, useRefreshError } from '@/hooks/useAppContext';
 import { describeAction } from '@/i18n/describeAction';
 import { getActionIcon, type IconName } from '@/theme/icons';
 
@@ -36,7 +36,7 @@ export function LessonReport({ batch, onClose }: { batch: Batch; onClose(): void
   const fetchedAt = useRoomState((state) => state.fetchedAt);
   const { status, retryCommands } = useBatchReport(batch);
   const { icon, tone, titleKey } = HEADERS[status];
-  const refreshError = isOnline ? pollError : ({ kind: 'offline' } as const);
+  const refreshError = useRefreshError(pollError);
   const lockCommands = batch.commands.filter(({ action }) => action.type === 'lock');
   const powerCommand = batch.commands.find(({ action }) => action.type === 'power');
   useResultHaptic(status);
